@@ -1,0 +1,3 @@
+export * from './ipo';
+export * from './money';
+export * from './time';

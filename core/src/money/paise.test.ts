@@ -1,0 +1,35 @@
+import fc from 'fast-check';
+
+import {
+  calculateValuePaise,
+  convertPaiseToRupees,
+  convertRupeesToPaise,
+  scaleInteger,
+} from './paise';
+
+it.each([
+  [5, 1, 10, 1],
+  [4, 1, 10, 0],
+  [-5, 1, 10, -1],
+  [-4, 1, 10, 0],
+  [199_999_999_999, 50_000_000, 100_000_000, 100_000_000_000],
+])('scaleInteger rounds %i × %i / %i to %i', (value, numerator, denominator, expected) => {
+  expect(scaleInteger(value, numerator, denominator)).toBe(expected);
+});
+
+it.each([
+  [1.005, 1, 101],
+  [333.333333, 3, 100_000],
+  [155.21, 214, 3_321_494],
+  [99.95, 10_000_000, 99_950_000_000],
+])('calculateValuePaise values ₹%d × %i at %i paise', (priceRupees, shareCount, expected) => {
+  expect(calculateValuePaise(priceRupees, shareCount)).toBe(expected);
+});
+
+it('converts paise to rupees and back without loss', () => {
+  const property = fc.property(fc.integer({ min: -1e11, max: 1e11 }), (paise) => {
+    expect(convertRupeesToPaise(convertPaiseToRupees(paise))).toBe(paise);
+  });
+
+  fc.assert(property, { seed: 1 });
+});

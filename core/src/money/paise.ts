@@ -1,0 +1,39 @@
+export const PAISE_PER_RUPEE = 100;
+export const MICRO_RUPEES_PER_RUPEE = 1_000_000;
+export const MICRO_RUPEES_PER_PAISA = MICRO_RUPEES_PER_RUPEE / PAISE_PER_RUPEE;
+export const LAKH = 100_000;
+export const CRORE = 100 * LAKH;
+
+/**
+ * Returns `value × numerator / denominator` exactly, with a half rounded away from zero.
+ * All arguments are integers, and `numerator` and `denominator` are not negative.
+ */
+export function scaleInteger(value: number, numerator: number, denominator: number): number {
+  if (value < 0) return 0 - scaleInteger(-value, numerator, denominator);
+  const product = value * numerator;
+  if (product > Number.MAX_SAFE_INTEGER) {
+    const divisor = BigInt(denominator);
+    return Number((2n * BigInt(value) * BigInt(numerator) + divisor) / (2n * divisor));
+  }
+  const remainder = product % denominator;
+  const quotient = (product - remainder) / denominator;
+  return 2 * remainder >= denominator ? quotient + 1 : quotient;
+}
+
+/** Exact for `rupees` with at most 6 decimals. */
+export function convertRupeesToMicroRupees(rupees: number): number {
+  return Math.round(rupees * MICRO_RUPEES_PER_RUPEE);
+}
+
+/** Returns the value of `shareCount` shares at `priceRupees`, rounded half-up to the paisa. */
+export function calculateValuePaise(priceRupees: number, shareCount: number): number {
+  return scaleInteger(convertRupeesToMicroRupees(priceRupees), shareCount, MICRO_RUPEES_PER_PAISA);
+}
+
+export function convertRupeesToPaise(rupees: number): number {
+  return calculateValuePaise(rupees, 1);
+}
+
+export function convertPaiseToRupees(paise: number): number {
+  return paise / PAISE_PER_RUPEE;
+}
