@@ -1,0 +1,2 @@
+export { createHttpApp } from './http/createHttpApp';
+export type { FeedSource } from './http/FeedSource';
