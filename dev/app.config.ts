@@ -1,0 +1,12 @@
+import type { ExpoConfig } from 'expo/config';
+
+const config: ExpoConfig = {
+  name: 'Lotbook',
+  slug: 'lotbook-dev',
+  version: '1.0.0',
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+};
+
+export default config;
