@@ -1,3 +1,4 @@
 export * from './ipo';
+export * from './journal';
 export * from './money';
 export * from './time';

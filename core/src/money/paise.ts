@@ -4,6 +4,8 @@ export const MICRO_RUPEES_PER_PAISA = MICRO_RUPEES_PER_RUPEE / PAISE_PER_RUPEE;
 export const LAKH = 100_000;
 export const CRORE = 100 * LAKH;
 
+const PERCENT_SCALE = 1_000_000;
+
 /**
  * Returns `value × numerator / denominator` exactly, with a half rounded away from zero.
  * All arguments are integers, and `numerator` and `denominator` are not negative.
@@ -36,4 +38,19 @@ export function convertRupeesToPaise(rupees: number): number {
 
 export function convertPaiseToRupees(paise: number): number {
   return paise / PAISE_PER_RUPEE;
+}
+
+/** Returns the price per share in rupees, rounded half-up to 6 decimals. */
+export function calculateAveragePrice(valuePaise: number, shareCount: number): number {
+  return scaleInteger(valuePaise, MICRO_RUPEES_PER_PAISA, shareCount) / MICRO_RUPEES_PER_RUPEE;
+}
+
+/** Returns `percent` (at most 6 decimals) of `paise`, rounded half-up to the paisa. */
+export function calculatePercentPaise(paise: number, percent: number): number {
+  return scaleInteger(paise, Math.round(percent * PERCENT_SCALE), 100 * PERCENT_SCALE);
+}
+
+export function hasMaxDecimals(value: number, decimalCount: number): boolean {
+  const scale = 10 ** decimalCount;
+  return Math.round(value * scale) / scale === value;
 }

@@ -1,0 +1,148 @@
+import { z } from 'zod';
+
+import { CRORE, hasMaxDecimals, LAKH } from '../money';
+import type { IsoDate } from '../time';
+import { chargeRatesSchema, type ChargeRates } from './chargeSettings';
+import { noteTextSchema } from './dayNoteSchema';
+
+export const MAX_TRADE_COUNT = 50_000;
+export const MAX_SYMBOL_LENGTH = 60;
+export const MAX_TRADE_QTY = CRORE;
+export const MAX_TRADE_PRICE_RUPEES = 10 * LAKH;
+export const MAX_LEG_RUPEES = 100 * CRORE;
+
+export const TRADE_KINDS = ['STOCK', 'IPO'] as const;
+export const TRADE_TYPES = ['INTRADAY', 'SWING', 'POSITIONAL'] as const;
+export const TRADE_SIDES = ['LONG', 'SHORT'] as const;
+
+const price = z
+  .number('Enter a price')
+  .positive('Price must be more than 0')
+  .max(MAX_TRADE_PRICE_RUPEES, 'Price can be at most ₹10 lakh')
+  .refine((value) => hasMaxDecimals(value, 6), 'Use at most 6 decimals');
+
+const charge = z
+  .number('Enter an amount')
+  .min(0, 'An amount can’t be negative')
+  .max(MAX_LEG_RUPEES, 'An amount can be at most ₹100 crore')
+  .refine((value) => hasMaxDecimals(value, 2), 'Use at most 2 decimals');
+
+/** The fields that the user edits, each with its own rules. Prices and charges are in rupees. */
+export const tradeFieldsSchema = z.object({
+  kind: z.enum(TRADE_KINDS),
+  tradeType: z.enum(TRADE_TYPES),
+  side: z.enum(TRADE_SIDES),
+  symbol: z
+    .string()
+    .trim()
+    .min(1, 'Enter a symbol or name')
+    .max(MAX_SYMBOL_LENGTH, `Use at most ${MAX_SYMBOL_LENGTH} characters`),
+  ipoId: z.string().nullable(),
+  qty: z
+    .number('Enter a quantity')
+    .positive('Quantity must be more than 0')
+    .max(MAX_TRADE_QTY, 'Quantity can be at most 1 crore')
+    .refine(Number.isInteger, 'Enter a whole number of shares'),
+  buyPrice: price,
+  buyDate: z.iso.date('Choose the buy date'),
+  sellPrice: price.nullable(),
+  sellDate: z.iso.date('Choose the sell date').nullable(),
+  /** The total for both legs, before GST. */
+  brokerage: charge,
+  /** Replaces every charge except `brokerage`. 0 differs from null. */
+  taxOverride: charge.nullable(),
+  note: noteTextSchema,
+});
+
+export type TradeFields = z.infer<typeof tradeFieldsSchema>;
+
+function defineRule(
+  field: keyof TradeFields,
+  message: string,
+  isSatisfied: (trade: TradeFields) => boolean,
+): z.core.$ZodCheck<TradeFields> {
+  return z.refine(isSatisfied, {
+    path: [field],
+    error: message,
+    // By default zod skips an object's refinements once any field is invalid.
+    when: ({ issues }) => issues.every(({ path }) => path !== undefined && path[0] !== field),
+  });
+}
+
+function exceedsLegLimit(priceRupees: number | null, qty: number): boolean {
+  return priceRupees !== null && priceRupees * qty > MAX_LEG_RUPEES;
+}
+
+export const CROSS_FIELD_TRADE_RULES = [
+  defineRule(
+    'sellPrice',
+    'Enter the sell price, or clear the sell date',
+    ({ sellPrice, sellDate }) => sellPrice !== null || sellDate === null,
+  ),
+  defineRule(
+    'sellDate',
+    'Choose the sell date',
+    ({ sellPrice, sellDate }) => sellDate !== null || sellPrice === null,
+  ),
+  defineRule(
+    'sellDate',
+    'An intraday trade must be sold on its buy date',
+    ({ tradeType, buyDate, sellDate }) => tradeType !== 'INTRADAY' || sellDate === buyDate,
+  ),
+  defineRule(
+    'sellDate',
+    'Sell date can’t be before the buy date',
+    ({ buyDate, sellDate }) => sellDate === null || sellDate >= buyDate,
+  ),
+  defineRule(
+    'side',
+    'Only an intraday stock trade can be short',
+    ({ side, kind, tradeType }) =>
+      side === 'LONG' || (kind === 'STOCK' && tradeType === 'INTRADAY'),
+  ),
+  defineRule(
+    'buyPrice',
+    'Buy value can be at most ₹100 crore',
+    ({ buyPrice, qty }) => !exceedsLegLimit(buyPrice, qty),
+  ),
+  defineRule(
+    'sellPrice',
+    'Sell value can be at most ₹100 crore',
+    ({ sellPrice, qty }) => !exceedsLegLimit(sellPrice, qty),
+  ),
+];
+
+/** `qty` shares of the tradebook fill that `key` identifies. One fill can span several trades. */
+const fillReferenceSchema = z.object({ key: z.string(), qty: z.int().positive() });
+
+export const tradeSchema = tradeFieldsSchema
+  .extend({
+    id: z.string().min(1),
+    /** The rates in force when the trade closed. Null while it is open. */
+    chargeSettings: chargeRatesSchema.nullable(),
+    /** Purchases in time order, then sales. Empty unless the trade came from a tradebook. */
+    fills: z.array(fillReferenceSchema),
+    createdAt: z.iso.datetime(),
+    updatedAt: z.iso.datetime(),
+  })
+  .check(...CROSS_FIELD_TRADE_RULES)
+  .refine(({ sellDate, chargeSettings }) => sellDate === null || chargeSettings !== null, {
+    path: ['chargeSettings'],
+    error: 'chargeSettings must not be null when sellDate is set',
+  });
+
+export type Trade = z.infer<typeof tradeSchema>;
+export type TradeKind = Trade['kind'];
+export type TradeType = Trade['tradeType'];
+export type TradeSide = Trade['side'];
+export type FillReference = z.infer<typeof fillReferenceSchema>;
+
+export interface ClosedTrade extends Trade {
+  sellPrice: number;
+  sellDate: IsoDate;
+  chargeSettings: ChargeRates;
+}
+
+export function isClosedTrade(trade: Trade): trade is ClosedTrade {
+  return trade.sellPrice !== null && trade.sellDate !== null && trade.chargeSettings !== null;
+}
