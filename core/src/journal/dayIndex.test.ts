@@ -1,0 +1,66 @@
+import fc from 'fast-check';
+
+import { buildOpenTrade, buildTrade, buildTradeWithNet } from '../../test/buildTrade';
+import { applyTradeChanges, buildDayIndex, EMPTY_DAY_INDEX, findJournalDay } from './dayIndex';
+
+it('totals the trades of one sell date', () => {
+  const index = buildDayIndex([
+    buildTradeWithNet(100, { id: 'win', brokerage: 20 }),
+    buildTradeWithNet(-40, { id: 'loss' }),
+  ]);
+
+  expect(findJournalDay(index, '2027-01-13')).toMatchObject({
+    grossPaise: 6000,
+    chargesPaise: 2000,
+    netPaise: 4000,
+    winCount: 1,
+  });
+});
+
+it('lists open positions by latest purchase', () => {
+  const index = buildDayIndex([
+    buildOpenTrade({ id: 'older', buyDate: '2027-01-04' }),
+    buildOpenTrade({ id: 'newer', buyDate: '2027-01-12' }),
+  ]);
+
+  expect(index.openPositions.map((trade) => trade.id)).toEqual(['newer', 'older']);
+});
+
+it('keeps the identity of an unchanged day', () => {
+  const index = buildDayIndex([buildTrade()]);
+  const savedTrades = [buildTrade({ id: 'later', sellDate: '2027-01-14' })];
+
+  const nextIndex = applyTradeChanges(index, { savedTrades, deletedTradeIds: [] });
+
+  expect(nextIndex.days[0]).toBe(index.days[0]);
+});
+
+it('equals a rebuilt index after any sequence of saves and deletes', () => {
+  const action = fc.record({
+    id: fc.constantFrom('a', 'b', 'c', 'd'),
+    trade: fc.constantFrom(
+      null,
+      buildOpenTrade(),
+      buildTrade(),
+      buildTrade({ sellDate: '2027-01-14', sellPrice: 90 }),
+    ),
+  });
+  const property = fc.property(fc.array(action), (actions) => {
+    const tradesById = new Map();
+    let index = EMPTY_DAY_INDEX;
+
+    for (const { id, trade } of actions) {
+      if (trade === null) {
+        tradesById.delete(id);
+        index = applyTradeChanges(index, { savedTrades: [], deletedTradeIds: [id] });
+      } else {
+        tradesById.set(id, { ...trade, id });
+        index = applyTradeChanges(index, { savedTrades: [{ ...trade, id }], deletedTradeIds: [] });
+      }
+    }
+
+    expect(index).toEqual(buildDayIndex([...tradesById.values()]));
+  });
+
+  fc.assert(property, { seed: 1 });
+});
