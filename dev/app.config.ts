@@ -1,12 +1,18 @@
+// Lets Expo load the TypeScript modules that this file imports.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 
+import { createAppConfig } from '../mobile/app.config';
+
 const config: ExpoConfig = {
-  name: 'Lotbook',
-  slug: 'lotbook-dev',
-  version: '1.0.0',
+  ...createAppConfig({
+    slug: 'lotbook-dev',
+    applicationId: 'com.lotbook.app.dev',
+    assetDirectory: '../mobile/assets',
+  }),
   platforms: ['ios', 'android', 'web'],
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
+  web: { favicon: './brand/favicon.png' },
 };
 
 export default config;
