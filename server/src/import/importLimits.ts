@@ -1,0 +1,3 @@
+export const MAX_FILE_MEGABYTES = 32;
+export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+export const MAX_ROW_COUNT = 100_000;
