@@ -1,4 +1,6 @@
 export * from './ipo';
 export * from './journal';
 export * from './money';
+export * from './prefs';
 export * from './time';
+export * from './watchlist';

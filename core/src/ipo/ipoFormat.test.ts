@@ -1,6 +1,6 @@
 import { buildIpo } from '../../test/buildIpo';
 import {
-  formatBiddingWindow,
+  formatBiddingDates,
   formatGmp,
   formatLastDayNote,
   formatPriceBand,
@@ -26,12 +26,12 @@ it.each([
 });
 
 it.each([
-  [{}, '11–13 Jan · 10 AM–5 PM'],
-  [{ closeDate: null }, 'From 11 Jan · 10 AM–5 PM'],
-  [{ openDate: null }, 'Dates TBA'],
-  [{ issueState: 'POSTPONED' }, 'Dates TBA'],
-])('formatBiddingWindow formats %j as %s', (overrides, expected) => {
-  expect(formatBiddingWindow(buildIpo(overrides), '2027-01-08')).toBe(expected);
+  [{}, '11–13 Jan'],
+  [{ closeDate: null }, 'From 11 Jan'],
+  [{ openDate: null }, null],
+  [{ issueState: 'POSTPONED' }, null],
+])('formatBiddingDates formats %j as %s', (overrides, expected) => {
+  expect(formatBiddingDates(buildIpo(overrides), '2027-01-08')).toBe(expected);
 });
 
 it.each([

@@ -24,6 +24,13 @@ export function formatIpoStatus(ipo: Ipo, status: IpoStatus): string {
   return IPO_STATUS_LABELS[status];
 }
 
+/** As `formatIpoStatus`, with the date for a listed issue: "Listed 6 Jan". */
+export function formatIpoStage(ipo: Ipo, status: IpoStatus, today: IsoDate): string {
+  const label = formatIpoStatus(ipo, status);
+  if (status !== 'LISTED' || ipo.listingDate === null) return label;
+  return `${label} ${formatShortDate(ipo.listingDate, today)}`;
+}
+
 /** Returns "₹475–500", or one price for a fixed-price issue or an unknown lower band. */
 export function formatPriceBand({ priceLow, priceHigh }: Ipo): string {
   if (priceHigh === null)
@@ -37,15 +44,16 @@ export function formatGmp(gmp: number): string {
   return formatPrice(gmp, { hasPlusSign: true, maxDecimals: 2 });
 }
 
-/** Returns "11–13 Jan · 10 AM–5 PM", or "Dates TBA". */
-export function formatBiddingWindow(ipo: Ipo, today: IsoDate): string {
+/** Returns "11–13 Jan", or null while the dates are to be announced. */
+export function formatBiddingDates(ipo: Ipo, today: IsoDate): string | null {
   const { openDate, closeDate } = ipo;
-  if (openDate === null || ipo.issueState === 'POSTPONED') return `Dates ${TO_BE_ANNOUNCED}`;
-  const datesText =
-    closeDate === null
-      ? `From ${formatShortDate(openDate, today)}`
-      : formatDateRange({ startDate: openDate, endDate: closeDate }, today);
-  return `${datesText} · ${formatClockTime(ipo.bidStartTime)}–${formatClockTime(ipo.bidEndTime)}`;
+  if (openDate === null || ipo.issueState === 'POSTPONED') return null;
+  if (closeDate === null) return `From ${formatShortDate(openDate, today)}`;
+  return formatDateRange({ startDate: openDate, endDate: closeDate }, today);
+}
+
+export function formatBiddingHours(ipo: Ipo): string {
+  return `${formatClockTime(ipo.bidStartTime)}–${formatClockTime(ipo.bidEndTime)}`;
 }
 
 /** Returns "Last day until 4 PM", or null if bids end at the usual time on the last day. */

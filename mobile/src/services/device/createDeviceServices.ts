@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import { createClock } from '../clock';
+import { createFeedClient } from '../feedClient';
+import type { Services } from '../Services';
+import { appLifecycle } from './appLifecycle';
+import { connectivity } from './connectivity';
+import { dialogs } from './dialogs';
+import { filePicker } from './filePicker';
+import { fileSharer } from './fileSharer';
+import { haptics } from './haptics';
+import { linkOpener } from './linkOpener';
+import { systemUi } from './systemUi';
+
+export function createDeviceServices(feedUrl: string): Services {
+  return {
+    appLifecycle,
+    clock: createClock(() => Date.now()),
+    connectivity,
+    dialogs,
+    feedClient: createFeedClient(feedUrl),
+    filePicker,
+    fileSharer,
+    generateUuid: randomUUID,
+    haptics,
+    linkOpener,
+    logError: console.info,
+    storage: AsyncStorage,
+    systemUi,
+  };
+}
