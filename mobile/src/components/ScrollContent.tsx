@@ -1,0 +1,73 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import { SCREEN_PADDING, SPACING } from '../theme/metrics';
+import { createStylesHook } from '../theme/themeHooks';
+import { useBottomInset } from './useBottomInset';
+
+/** Keeps the rest of the focused field and its error message above the keyboard. */
+const CARET_CLEARANCE = 56;
+
+interface ScrollContentProps extends PropsWithChildren {
+  /** Stays at the bottom of the screen, and above the keyboard while that is open. */
+  footer?: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+/** The scrolling body of a screen. It keeps the focused field and `footer` clear of the keyboard. */
+export function ScrollContent({ footer, contentStyle, children }: ScrollContentProps): ReactNode {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const hasFooter = Boolean(footer);
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={CARET_CLEARANCE + (hasFooter ? footerHeight : 0)}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={[styles.container, { paddingBottom: hasFooter ? 0 : bottomInset }]}
+      >
+        <View style={[styles.content, contentStyle]}>{children}</View>
+      </KeyboardAwareScrollView>
+      {hasFooter && (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          style={[styles.footer, { paddingBottom: bottomInset }]}
+        >
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={styles.footerContent}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  scrollView: { flex: 1 },
+  container: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.xl,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xl,
+  },
+  footer: {
+    backgroundColor: colors.surfaceBase,
+    borderTopWidth: 1,
+    borderColor: colors.borderSubtle,
+  },
+  footerContent: {
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: SPACING.md,
+  },
+}));
