@@ -1,0 +1,45 @@
+import './preview.css';
+
+import { App } from '@lotbook/mobile/src/App';
+import { createClock, type Clock } from '@lotbook/mobile/src/services/clock';
+import { createDeviceServices } from '@lotbook/mobile/src/services/device/createDeviceServices';
+import type { Services } from '@lotbook/mobile/src/services/Services';
+import { registerRootComponent } from 'expo';
+
+import { seedSampleJournal } from '../samples/seedSampleJournal';
+import {
+  browserDialogs,
+  browserFilePicker,
+  browserFileSharer,
+  browserLinkOpener,
+  browserSystemUi,
+} from './browserServices';
+import { indexedDbStorage } from './indexedDbStorage';
+
+/** Returns a running clock that starts at `startTimestamp`. */
+function createPreviewClock(startTimestamp: string): Clock {
+  // A query string decodes the "+" of an unescaped UTC offset as a space.
+  const offsetMs = Date.parse(startTimestamp.replace(' ', '+')) - Date.now();
+  if (Number.isNaN(offsetMs))
+    throw new RangeError(`now must be an ISO instant, received ${startTimestamp}`);
+  return createClock(() => Date.now() + offsetMs);
+}
+
+/** Runs the app with stand-ins for what a browser lacks. The query string configures them. */
+export async function startBrowserPreview(defaultFeedPort: string): Promise<void> {
+  const query = new URLSearchParams(location.search);
+  const feedUrl = `http://${location.hostname}:${query.get('feedPort') ?? defaultFeedPort}`;
+  const services: Services = {
+    ...createDeviceServices(feedUrl),
+    clock: createPreviewClock(query.get('now') ?? new Date().toISOString()),
+    dialogs: browserDialogs,
+    filePicker: browserFilePicker,
+    fileSharer: browserFileSharer,
+    linkOpener: browserLinkOpener,
+    storage: indexedDbStorage,
+    systemUi: browserSystemUi,
+  };
+  if (query.get('journal') === 'sample') await seedSampleJournal(services);
+
+  registerRootComponent(() => <App services={services} />);
+}
