@@ -14,3 +14,4 @@ export * from './tradeLabels';
 export * from './tradeResult';
 export * from './tradeSchema';
 export * from './tradesCsv';
+export * from './tradebook';

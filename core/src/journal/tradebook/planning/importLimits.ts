@@ -1,0 +1,34 @@
+import { formatNumber } from '../../../money';
+import { formatDate } from '../../../time';
+import { MAX_LEG_RUPEES, MAX_TRADE_COUNT, MAX_TRADE_QTY, type Trade } from '../../tradeSchema';
+import { createFailure, type ImportFailure } from '../importFailure';
+
+/** Keeps a stored trade well below the 2 MB that Android can read back. */
+const MAX_FILLS_PER_TRADE = 5000;
+
+function isTooLarge({ qty, buyPrice, sellPrice, fills }: Trade): boolean {
+  return (
+    qty > MAX_TRADE_QTY ||
+    qty * Math.max(buyPrice, sellPrice ?? 0) > MAX_LEG_RUPEES ||
+    fills.length > MAX_FILLS_PER_TRADE
+  );
+}
+
+/** Valid fills can still merge into a trade, or add up to a journal, that exceeds a limit. */
+export function findLimitFailure(
+  savedTrades: readonly Trade[],
+  finalTradeCount: number,
+): ImportFailure | null {
+  const trade = savedTrades.find(isTooLarge);
+  if (trade !== undefined) {
+    return createFailure(
+      `The ${trade.symbol} trade of ${formatDate(trade.buyDate, 'dayMonthYear')} is too large. A trade can have at most 1 crore shares, ₹100 crore a side and ${formatNumber(MAX_FILLS_PER_TRADE)} rows.`,
+    );
+  }
+  if (finalTradeCount > MAX_TRADE_COUNT) {
+    return createFailure(
+      `This file would take your journal to ${formatNumber(finalTradeCount)} trades, and it holds at most ${formatNumber(MAX_TRADE_COUNT)}. Import a shorter period.`,
+    );
+  }
+  return null;
+}
