@@ -1,3 +1,4 @@
 export * from './calendarDate';
 export * from './dateFormat';
 export * from './indiaTime';
+export * from './monthWeeks';
