@@ -1,1 +1,2 @@
+export * from './addRecentSearch';
 export * from './prefsSchema';
