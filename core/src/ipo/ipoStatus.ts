@@ -8,7 +8,7 @@ export type IpoStatus = 'UPCOMING' | 'ONGOING' | 'CLOSED' | 'ALLOTTED' | 'LISTED
 export const ISSUE_CLOSE_TIME = '17:00';
 const START_OF_DAY = '00:00';
 
-function hasReached(now: IndiaTime, date: IsoDate | null, time: ClockTime): boolean {
+export function hasReached(now: IndiaTime, date: IsoDate | null, time: ClockTime): boolean {
   return date !== null && (now.date > date || (now.date === date && now.time >= time));
 }
 

@@ -1,0 +1,30 @@
+import { buildIpo } from '../../test/buildIpo';
+import { buildFinancialsTable } from './financials';
+
+function buildTable(financials) {
+  return buildFinancialsTable(buildIpo({ financials }));
+}
+
+it('orders short year labels newest first', () => {
+  const table = buildTable([{ fy: 'FY2024' }, { fy: 'FY2026' }, { fy: 'FY25' }]);
+
+  expect(table.years).toEqual(['FY26', 'FY25', 'FY24']);
+});
+
+it('omits a metric that no year has', () => {
+  const table = buildTable([{ fy: 'FY26', revenueCr: 88.4, assetsCr: 0 }]);
+
+  expect(table.rows.map(({ label }) => label)).toEqual(['Revenue', 'Assets']);
+});
+
+it('shows a dash for a year that lacks the metric', () => {
+  const table = buildTable([{ fy: 'FY26', patCr: -0.04 }, { fy: 'FY25' }]);
+
+  expect(table.rows[0].cells).toEqual(['−0.04', '—']);
+});
+
+it('uses one decimal throughout once an amount reaches 1,000 crore', () => {
+  const table = buildTable([{ fy: 'FY26', revenueCr: 1553.38, patCr: -11.84 }]);
+
+  expect(table.rows.flatMap(({ cells }) => cells)).toEqual(['1,553.4', '−11.8']);
+});
