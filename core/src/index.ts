@@ -2,5 +2,6 @@ export * from './ipo';
 export * from './journal';
 export * from './money';
 export * from './prefs';
+export * from './reminders';
 export * from './time';
 export * from './watchlist';

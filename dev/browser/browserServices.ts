@@ -6,6 +6,8 @@ import type {
   SystemUi,
 } from '@lotbook/mobile/src/services/Services';
 
+import type { FakeNotifier } from '../fakes/createFakeNotifier';
+
 export const browserDialogs: Dialogs = {
   requestConfirmation: ({ title, message }) => Promise.resolve(confirm(`${title}\n\n${message}`)),
 };
@@ -38,16 +40,23 @@ export const browserFileSharer: FileSharer = {
   },
 };
 
-export const browserLinkOpener: LinkOpener = {
-  openUrl(url) {
-    open(url, '_blank', 'noopener');
-    return Promise.resolve();
-  },
-  openSettings() {
-    alert('On a phone, this opens the system settings for Lotbook.');
-    return Promise.resolve();
-  },
-};
+/** A `confirm` dialog stands in for the notification switch in the system settings. */
+export function createBrowserLinkOpener(notifier: FakeNotifier): LinkOpener {
+  return {
+    openUrl(url) {
+      open(url, '_blank', 'noopener');
+      return Promise.resolve();
+    },
+    openSettings() {
+      if (confirm('On a phone, this opens the system settings. Allow notifications?')) {
+        notifier.system.setState({ permission: 'granted' });
+      }
+      // react-native-web reports this event as a return to the foreground.
+      document.dispatchEvent(new Event('visibilitychange'));
+      return Promise.resolve();
+    },
+  };
+}
 
 export const browserSystemUi: SystemUi = {
   applyTheme(preference, backgroundColor) {

@@ -11,10 +11,12 @@ import {
   browserDialogs,
   browserFilePicker,
   browserFileSharer,
-  browserLinkOpener,
   browserSystemUi,
+  createBrowserLinkOpener,
 } from './browserServices';
+import { createBrowserNotifier } from './createBrowserNotifier';
 import { indexedDbStorage } from './indexedDbStorage';
+import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
 /** Returns a running clock that starts at `startTimestamp`. */
 function createPreviewClock(startTimestamp: string): Clock {
@@ -29,17 +31,21 @@ function createPreviewClock(startTimestamp: string): Clock {
 export async function startBrowserPreview(defaultFeedPort: string): Promise<void> {
   const query = new URLSearchParams(location.search);
   const feedUrl = `http://${location.hostname}:${query.get('feedPort') ?? defaultFeedPort}`;
+  const clock = createPreviewClock(query.get('now') ?? new Date().toISOString());
+  const notifier = await createBrowserNotifier(clock, query.get('notifications') === 'denied');
   const services: Services = {
     ...createDeviceServices(feedUrl),
-    clock: createPreviewClock(query.get('now') ?? new Date().toISOString()),
+    clock,
     dialogs: browserDialogs,
     filePicker: browserFilePicker,
     fileSharer: browserFileSharer,
-    linkOpener: browserLinkOpener,
+    linkOpener: createBrowserLinkOpener(notifier),
+    notifier,
     storage: indexedDbStorage,
     systemUi: browserSystemUi,
   };
   if (query.get('journal') === 'sample') await seedSampleJournal(services);
 
+  suppressClickAfterDrag();
   registerRootComponent(() => <App services={services} />);
 }

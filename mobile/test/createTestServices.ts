@@ -5,6 +5,7 @@ import { parseIndiaTime } from '@lotbook/core/test/parseIndiaTime';
 import { createEmitter } from '@lotbook/dev/fakes/createEmitter';
 import { createFakeClock } from '@lotbook/dev/fakes/createFakeClock';
 import { createFakeNetwork } from '@lotbook/dev/fakes/createFakeNetwork';
+import { createFakeNotifier } from '@lotbook/dev/fakes/createFakeNotifier';
 import { createFakeStorage } from '@lotbook/dev/fakes/createFakeStorage';
 
 /** Returns a fake for every service, and `network` to control the feed and connectivity. */
@@ -16,13 +17,14 @@ export function createTestServices({
   const network = createFakeNetwork();
   network.setFeed({ ipos, isGmpIncluded });
   const foregroundEvents = createEmitter();
+  const clock = createFakeClock(parseIndiaTime(indiaTime));
   return {
     network,
     appLifecycle: {
       subscribeToForeground: foregroundEvents.subscribe,
       enterForeground: foregroundEvents.emit,
     },
-    clock: createFakeClock(parseIndiaTime(indiaTime)),
+    clock,
     connectivity: network.connectivity,
     dialogs: { requestConfirmation: jest.fn().mockResolvedValue(true) },
     feedClient: network.feedClient,
@@ -35,6 +37,7 @@ export function createTestServices({
       openSettings: jest.fn().mockResolvedValue(),
     },
     logError: jest.fn(),
+    notifier: createFakeNotifier(clock),
     storage: createFakeStorage(),
     systemUi: { applyTheme: jest.fn(), hideSplashScreen: jest.fn() },
   };

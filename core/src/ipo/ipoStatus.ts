@@ -26,3 +26,7 @@ export function getIpoStatusAt(ipo: Ipo, now: IndiaTime): IpoStatus {
 export function getIpoStatus(ipo: Ipo, nowMs: number): IpoStatus {
   return getIpoStatusAt(ipo, getIndiaTime(nowMs));
 }
+
+export function isBeforeClose(status: IpoStatus): boolean {
+  return status === 'UPCOMING' || status === 'ONGOING';
+}

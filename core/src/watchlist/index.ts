@@ -1,1 +1,2 @@
 export * from './watchItem';
+export * from './watchlistEntries';

@@ -1,10 +1,18 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 
 import { COLORS, type Colors } from '../theme/colors';
 import { useActiveColorScheme } from '../theme/themeHooks';
+import { NotificationTapHandler } from './NotificationTapHandler';
 import { RootNavigator } from './RootNavigator';
+import type { RootStackParamList } from './routes';
 
 function buildNavigationTheme(baseTheme: Theme, { background, primary }: Colors): Theme {
   return { ...baseTheme, colors: { ...baseTheme.colors, background, primary } };
@@ -16,10 +24,17 @@ const NAVIGATION_THEMES = {
 };
 
 export function AppNavigation(): ReactNode {
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const [isReady, setIsReady] = useState(false);
   return (
-    <NavigationContainer theme={NAVIGATION_THEMES[useActiveColorScheme()]}>
+    <NavigationContainer
+      ref={navigationRef}
+      onReady={() => setIsReady(true)}
+      theme={NAVIGATION_THEMES[useActiveColorScheme()]}
+    >
       <BottomSheetModalProvider>
         <RootNavigator />
+        {isReady && <NotificationTapHandler navigation={navigationRef} />}
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

@@ -69,6 +69,26 @@ export interface LinkOpener {
   openSettings: () => Promise<void>;
 }
 
+export interface NotificationPermission {
+  status: 'granted' | 'denied';
+  /** True if a request would show the system prompt, as on a fresh install. */
+  canAskAgain: boolean;
+}
+
+/** Local notifications. */
+export interface Notifier {
+  /** False where the system may deliver a scheduled notification up to an hour late. */
+  isDeliveryExact: boolean;
+  getPermission: () => Promise<NotificationPermission>;
+  requestPermission: () => Promise<NotificationPermission['status']>;
+  /** Replaces the pending notification with this `id`. A null `fireAtMs` delivers at once. */
+  schedule: (id: string, fireAtMs: number | null, title: string, body: string) => Promise<string>;
+  cancel: (scheduledId: string) => Promise<void>;
+  listScheduledIds: () => Promise<string[]>;
+  /** Also reports, once, the tap that launched the app. */
+  subscribeToTaps: (listener: (id: string) => void) => Unsubscribe;
+}
+
 export interface SystemUi {
   /** Themes the native controls and the root view. */
   applyTheme: (preference: ThemePreference, backgroundColor: string) => void;
@@ -89,6 +109,7 @@ export interface Services {
   linkOpener: LinkOpener;
   /** Writes a handled error to the device log. Nothing is sent anywhere. */
   logError: (error: unknown) => void;
+  notifier: Notifier;
   storage: KeyValueStorage;
   systemUi: SystemUi;
 }

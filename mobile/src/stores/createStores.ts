@@ -13,6 +13,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { Services } from '../services/Services';
 import { createFeedStore, type FeedState } from './feedStore';
 import { createJournalStore, type JournalState } from './journalStore';
+import { createPermissionStore, type PermissionState } from './permissionStore';
 import { createToastStore, type ToastState } from './toastStore';
 import { createValueStore, type ValueState } from './valueStore';
 
@@ -22,6 +23,7 @@ export interface Stores {
   clock: StoreApi<{ nowMs: number }>;
   feed: StoreApi<FeedState>;
   journal: StoreApi<JournalState>;
+  permission: StoreApi<PermissionState>;
   prefs: StoreApi<ValueState<Prefs>>;
   toast: StoreApi<ToastState>;
   watchlist: StoreApi<ValueState<WatchItem[]>>;
@@ -39,6 +41,7 @@ export function createStores(services: Services): Stores {
     clock: createStore(() => ({ nowMs: services.clock.getNowMs() })),
     feed: createFeedStore(dependencies),
     journal: createJournalStore(dependencies),
+    permission: createPermissionStore(dependencies),
     prefs: createValueStore(dependencies, {
       key: 'prefs',
       schema: prefsSchema,

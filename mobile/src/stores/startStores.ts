@@ -1,7 +1,8 @@
 import type { Services, Unsubscribe } from '../services/Services';
 import type { Stores } from './createStores';
+import { startNotificationSync } from './startNotificationSync';
 
-/** Loads every store and keeps the clock and the feed current. */
+/** Loads every store and keeps the clock, the feed and the notifications current. */
 export function startStores(stores: Stores, services: Services): Unsubscribe {
   const { appLifecycle, clock, connectivity, logError } = services;
   const { loadCache, refreshFeedIfStale, setIsConnected } = stores.feed.getState();
@@ -33,6 +34,7 @@ export function startStores(stores: Stores, services: Services): Unsubscribe {
     appLifecycle.subscribeToForeground(updateClock),
     appLifecycle.subscribeToForeground(syncFeed),
     connectivity.subscribeToChanges(setIsConnected),
+    startNotificationSync(stores, services),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

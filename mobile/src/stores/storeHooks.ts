@@ -27,6 +27,7 @@ const useClockStore = createStoreHook((stores) => stores.clock);
 export const useChargeSettingsStore = createStoreHook((stores) => stores.chargeSettings);
 export const useFeedStore = createStoreHook((stores) => stores.feed);
 export const useJournalStore = createStoreHook((stores) => stores.journal);
+export const usePermissionStore = createStoreHook((stores) => stores.permission);
 export const usePrefsStore = createStoreHook((stores) => stores.prefs);
 export const useToastStore = createStoreHook((stores) => stores.toast);
 export const useWatchlistStore = createStoreHook((stores) => stores.watchlist);

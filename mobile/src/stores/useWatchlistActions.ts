@@ -1,4 +1,11 @@
-import { createWatchItem, type Ipo, type WatchItem } from '@lotbook/core';
+import {
+  addWatchItem,
+  applyReminderSetting,
+  createWatchItem,
+  type Ipo,
+  type ReminderSetting,
+  type WatchItem,
+} from '@lotbook/core';
 
 import { useServices } from '../services/ServicesContext';
 import { useToastStore, useWatchlistStore } from './storeHooks';
@@ -7,6 +14,7 @@ interface WatchlistActions {
   starIpo: (ipo: Ipo) => Promise<void>;
   /** Offers Undo, which restores the item with its reminders. */
   removeWatchItem: (item: WatchItem) => Promise<void>;
+  saveReminderSetting: (setting: ReminderSetting) => Promise<boolean>;
 }
 
 export function useWatchlistActions(): WatchlistActions {
@@ -14,14 +22,12 @@ export function useWatchlistActions(): WatchlistActions {
   const updateWatchlist = useWatchlistStore((state) => state.updateValue);
   const showToast = useToastStore((state) => state.showToast);
 
-  async function addWatchItem(item: WatchItem): Promise<void> {
-    await updateWatchlist((items) =>
-      items.some(({ ipoId }) => ipoId === item.ipoId) ? items : [...items, item],
-    );
+  async function saveWatchItem(item: WatchItem): Promise<void> {
+    await updateWatchlist((items) => addWatchItem(items, item));
   }
 
   return {
-    starIpo: (ipo) => addWatchItem(createWatchItem(ipo, clock.getNowMs())),
+    starIpo: (ipo) => saveWatchItem(createWatchItem(ipo, clock.getNowMs())),
     async removeWatchItem(item) {
       const isSaved = await updateWatchlist((items) =>
         items.filter(({ ipoId }) => ipoId !== item.ipoId),
@@ -29,8 +35,10 @@ export function useWatchlistActions(): WatchlistActions {
       if (!isSaved) return;
       showToast({
         message: 'Removed from watchlist',
-        action: { label: 'Undo', onPress: () => void addWatchItem(item) },
+        action: { label: 'Undo', onPress: () => void saveWatchItem(item) },
       });
     },
+    saveReminderSetting: (setting) =>
+      updateWatchlist((items) => applyReminderSetting(items, setting, clock.getNowMs())),
   };
 }

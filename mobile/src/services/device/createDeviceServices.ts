@@ -6,6 +6,7 @@ import { createFeedClient } from '../feedClient';
 import type { Services } from '../Services';
 import { appLifecycle } from './appLifecycle';
 import { connectivity } from './connectivity';
+import { createNotifier } from './createNotifier';
 import { dialogs } from './dialogs';
 import { filePicker } from './filePicker';
 import { fileSharer } from './fileSharer';
@@ -14,6 +15,7 @@ import { linkOpener } from './linkOpener';
 import { systemUi } from './systemUi';
 
 export function createDeviceServices(feedUrl: string): Services {
+  const logError = console.info;
   return {
     appLifecycle,
     clock: createClock(() => Date.now()),
@@ -25,7 +27,8 @@ export function createDeviceServices(feedUrl: string): Services {
     generateUuid: randomUUID,
     haptics,
     linkOpener,
-    logError: console.info,
+    logError,
+    notifier: createNotifier(logError),
     storage: AsyncStorage,
     systemUi,
   };

@@ -1,0 +1,36 @@
+#notification-banners {
+  position: fixed;
+  inset: 8px 8px auto;
+  z-index: 1;
+  display: grid;
+  gap: 8px;
+  max-width: 414px;
+  margin-inline: auto;
+}
+
+#notification-banners button {
+  display: grid;
+  gap: 2px;
+  padding: 12px 16px;
+  border: 1px solid color-mix(in srgb, CanvasText 12%, Canvas);
+  border-radius: 20px;
+  background: color-mix(in srgb, white 12%, Canvas);
+  box-shadow: 0 8px 28px rgb(0 0 0 / 28%);
+  color: CanvasText;
+  font:
+    14px/20px Inter_400Regular,
+    system-ui;
+  text-align: left;
+  cursor: pointer;
+}
+
+#notification-banners small {
+  font-size: 12px;
+  opacity: 0.7;
+}
+
+#notification-banners strong {
+  font:
+    14px/20px Inter_600SemiBold,
+    system-ui;
+}
