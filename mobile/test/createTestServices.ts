@@ -18,11 +18,14 @@ export function createTestServices({
   network.setFeed({ ipos, isGmpIncluded });
   const foregroundEvents = createEmitter();
   const clock = createFakeClock(parseIndiaTime(indiaTime));
+  const backgroundEvents = createEmitter();
   return {
     network,
     appLifecycle: {
       subscribeToForeground: foregroundEvents.subscribe,
       enterForeground: foregroundEvents.emit,
+      subscribeToBackground: backgroundEvents.subscribe,
+      enterBackground: backgroundEvents.emit,
     },
     clock,
     connectivity: network.connectivity,

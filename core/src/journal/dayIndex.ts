@@ -60,6 +60,7 @@ export function applyTradeChanges(
   { savedTrades, deletedTradeIds }: TradeChanges,
 ): DayIndex {
   const changedIds = new Set([...deletedTradeIds, ...savedTrades.map((trade) => trade.id)]);
+  if (changedIds.size === 0) return index;
   const isUnchanged = (trade: Trade): boolean => !changedIds.has(trade.id);
 
   const tradesByChangedDate = groupBy(savedTrades.filter(isClosedTrade), (trade) => trade.sellDate);

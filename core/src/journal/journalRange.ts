@@ -1,8 +1,18 @@
-import { getMonthRange, getWeekRange, type DateRange, type IsoDate } from '../time';
+import {
+  formatDate,
+  formatDateRange,
+  getMonthRange,
+  getWeekRange,
+  type DateRange,
+  type IsoDate,
+} from '../time';
 import type { DayIndex } from './dayIndex';
 
 export type RangePreset =
   'TODAY' | 'WEEK' | 'MONTH' | 'THIS_FINANCIAL_YEAR' | 'LAST_FINANCIAL_YEAR' | 'ALL_TIME';
+
+/** A preset follows the clock and the journal; a `DateRange` is fixed. */
+export type RangeSelection = RangePreset | DateRange;
 
 const FINANCIAL_YEAR_START = '04-01';
 const FINANCIAL_YEAR_END = '03-31';
@@ -52,4 +62,27 @@ export function getPresetRange(preset: RangePreset, today: IsoDate, index: DayIn
     case 'ALL_TIME':
       return getAllTimeRange(index, today);
   }
+}
+
+export function resolveRange(
+  selection: RangeSelection,
+  today: IsoDate,
+  index: DayIndex,
+): DateRange {
+  return typeof selection === 'string' ? getPresetRange(selection, today, index) : selection;
+}
+
+function isSameRange(first: DateRange, second: DateRange): boolean {
+  return first.startDate === second.startDate && first.endDate === second.endDate;
+}
+
+/** Returns "Today", "January" or "FY 2026-27" if `range` is exactly that period, or else its dates. */
+export function formatRangeName(range: DateRange, today: IsoDate): string {
+  const { startDate } = range;
+  if (isSameRange(range, { startDate: today, endDate: today })) return 'Today';
+  if (isSameRange(range, getMonthRange(today))) return formatDate(today, 'month');
+  if (isSameRange(range, getMonthRange(startDate))) return formatDate(startDate, 'monthYear');
+  const financialYear = getFinancialYearRange(getFinancialStartYear(startDate));
+  if (isSameRange(range, financialYear)) return formatFinancialYear(startDate);
+  return formatDateRange(range, today);
 }

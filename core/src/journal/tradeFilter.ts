@@ -1,3 +1,5 @@
+import { compareDates } from '../time';
+import type { DayNote } from './dayNoteSchema';
 import type { Trade, TradeKind, TradeType } from './tradeSchema';
 
 /** A null `kind` or `tradeType` matches every trade. */
@@ -21,4 +23,12 @@ export function filterTrades<Item extends Trade>(
       (tradeType === null || trade.tradeType === tradeType) &&
       (lowerCaseQuery === '' || trade.symbol.toLowerCase().includes(lowerCaseQuery)),
   );
+}
+
+/** Returns the notes whose text contains `query`, case-insensitively, newest first. */
+export function searchDayNotes(dayNotes: Iterable<DayNote>, query: string): DayNote[] {
+  const lowerCaseQuery = query.trim().toLowerCase();
+  return [...dayNotes]
+    .filter(({ text }) => text.toLowerCase().includes(lowerCaseQuery))
+    .sort((first, second) => compareDates(second.date, first.date));
 }

@@ -56,3 +56,7 @@ export function buildTradesCsv(trades: readonly Trade[]): string {
   const table = Papa.unparse([HEADER, ...trades.map(buildRow)], { newline: LINE_END });
   return `${BYTE_ORDER_MARK}${table}${LINE_END}`;
 }
+
+export function getCsvFileName({ startDate, endDate }: DateRange): string {
+  return `lotbook-trades-${startDate}-to-${endDate}.csv`;
+}

@@ -39,6 +39,11 @@ export function formatNumber(value: number, options: NumberFormatOptions = {}): 
   return `${sign}${prefix}${integerPart}${decimals === '' ? '' : `.${decimals}`}`;
 }
 
+/** Returns "1 trade" or "1,200 trades". `noun` must form its plural with "s". */
+export function formatCount(count: number, noun: string): string {
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
 /** Returns a subscription multiple, such as "12.40×". */
 export function formatMultiple(multiple: number): string {
   return `${formatNumber(multiple, { minDecimals: 2 })}×`;

@@ -11,6 +11,7 @@ const DATE_PATTERNS = {
   shortMonth: 'MMM',
   year: 'yyyy',
   monthYear: 'MMMM yyyy',
+  shortMonthYear: 'MMM yyyy',
   dayMonth: 'd MMM',
   dayMonthYear: 'd MMM yyyy',
   weekdayDayMonth: 'EEE, d MMM',

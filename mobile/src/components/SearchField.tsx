@@ -9,14 +9,17 @@ import { TextInput, type TextInputProps } from './TextInput';
 
 const MAX_QUERY_LENGTH = 100;
 
-interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
+interface SearchFieldProps extends Pick<
+  TextInputProps,
+  'autoFocus' | 'onFocus' | 'onSubmitEditing'
+> {
   /** Both the placeholder and the accessible name. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNode {
+export function SearchField({ label, onFocus, ...inputProps }: SearchFieldProps): ReactNode {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -31,7 +34,10 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNo
         autoCorrect={false}
         maxLength={MAX_QUERY_LENGTH}
         returnKeyType="search"
-        onFocus={() => setIsFocused(true)}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={() => setIsFocused(false)}
         {...inputProps}
       />

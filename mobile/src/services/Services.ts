@@ -17,6 +17,8 @@ export interface KeyValueStorage {
 
 export interface AppLifecycle {
   subscribeToForeground: (listener: () => void) => Unsubscribe;
+  /** Also fires when iOS opens the app switcher, from which the app can be terminated. */
+  subscribeToBackground: (listener: () => void) => Unsubscribe;
 }
 
 export interface Connectivity {

@@ -1,12 +1,33 @@
 import type { ReactNode } from 'react';
 
+import { IconButton } from '../../components/IconButton';
+import { JournalGuard } from '../../components/JournalGuard';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
+import { useAppNavigation } from '../../navigation/routes';
+import { useJournalStore } from '../../stores/storeHooks';
+import { EmptyJournal } from './EmptyJournal';
+import { TradeJournal } from './TradeJournal';
 
 export function JournalScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const hasTrades = useJournalStore((state) => state.tradesById.size > 0);
+
   return (
     <Screen>
-      <TabHeader title="Journal" subtitle="" />
+      <TabHeader title="Journal" subtitle="Stays on this phone">
+        <IconButton
+          icon="download-outline"
+          label="Import tradebook"
+          onPress={() => navigation.navigate('TradebookImport')}
+        />
+        <IconButton
+          icon="share-outline"
+          label="Export"
+          onPress={() => navigation.navigate('Export')}
+        />
+      </TabHeader>
+      <JournalGuard>{hasTrades ? <TradeJournal /> : <EmptyJournal />}</JournalGuard>
     </Screen>
   );
 }

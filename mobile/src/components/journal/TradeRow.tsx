@@ -1,0 +1,104 @@
+import {
+  calculateTradeResult,
+  calculateValuePaise,
+  formatNumber,
+  formatPnl,
+  formatPrice,
+  formatRupeesAndPaise,
+  isClosedTrade,
+  TRADE_KIND_LABELS,
+  TRADE_SIDE_LABELS,
+  TRADE_TYPE_LABELS,
+  type Trade,
+} from '@lotbook/core';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppNavigation } from '../../navigation/routes';
+import { getSignColor, type ColorToken } from '../../theme/colors';
+import { SPACING } from '../../theme/metrics';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+interface TradeRowProps {
+  trade: Trade;
+  /** Follows the trade's category, such as its date or its quantity. */
+  detail: string;
+}
+
+interface TradeFigures {
+  amountText: string;
+  amountColor: ColorToken;
+  pricesText: string;
+}
+
+function formatRowPrice(rupees: number): string {
+  return formatPrice(rupees, { minDecimals: 2, maxDecimals: 2 });
+}
+
+function getCategoryLabel({ kind, side, tradeType }: Trade): string {
+  if (kind === 'IPO') return TRADE_KIND_LABELS.IPO;
+  return side === 'SHORT' ? TRADE_SIDE_LABELS.SHORT : TRADE_TYPE_LABELS[tradeType];
+}
+
+/** Returns the cost of an open position, or the net P&L and the entry and exit of a closed trade. */
+function getFigures(trade: Trade): TradeFigures {
+  if (!isClosedTrade(trade)) {
+    return {
+      amountText: formatRupeesAndPaise(calculateValuePaise(trade.buyPrice, trade.qty)),
+      amountColor: 'textPrimary',
+      pricesText: `${formatNumber(trade.qty)} × ${formatRowPrice(trade.buyPrice)}`,
+    };
+  }
+  const { side, buyPrice, sellPrice } = trade;
+  const { netPaise } = calculateTradeResult(trade);
+  const prices = side === 'SHORT' ? [sellPrice, buyPrice] : [buyPrice, sellPrice];
+  return {
+    amountText: formatPnl(netPaise),
+    amountColor: getSignColor(netPaise),
+    pricesText: prices.map(formatRowPrice).join(' → '),
+  };
+}
+
+export function TradeRow({ trade, detail }: TradeRowProps): ReactNode {
+  const navigation = useAppNavigation();
+  const { amountText, amountColor, pricesText } = getFigures(trade);
+  const description = `${getCategoryLabel(trade)} · ${detail}`;
+
+  return (
+    <Touchable
+      aria-label={[trade.symbol, amountText, description, pricesText].join(', ')}
+      onPress={() => navigation.navigate('TradeEditor', { tradeId: trade.id })}
+      style={styles.row}
+    >
+      <View style={styles.line}>
+        <View style={styles.title}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.symbol}>
+            {trade.symbol}
+          </Text>
+          {trade.note !== '' && <Icon name="document-text-outline" size={13} color="textMuted" />}
+        </View>
+        <Text variant="figure" color={amountColor} isCompact>
+          {amountText}
+        </Text>
+      </View>
+      <View style={[styles.line, styles.details]}>
+        <Text variant="caption" color="textMuted">
+          {description}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {pricesText}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.xxs, paddingVertical: SPACING.md },
+  line: { flexDirection: 'row', justifyContent: 'space-between', columnGap: SPACING.sm },
+  details: { flexWrap: 'wrap' },
+  title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  symbol: { flexShrink: 1 },
+});

@@ -1,0 +1,55 @@
+import { EMPTY_TRADE_FILTER } from '@lotbook/core';
+import { useState, type ReactNode } from 'react';
+
+import { AddTradeButton } from '../../components/journal/AddTradeButton';
+import { useJournalStore } from '../../stores/storeHooks';
+import { EmptyListState } from './EmptyListState';
+import { JournalList } from './JournalList';
+import { RangeOverview } from './RangeOverview';
+import { RangeSelector } from './RangeSelector';
+import { useJournalEntries, type JournalTab } from './useJournalEntries';
+import { useJournalRange } from './useJournalRange';
+
+/** The journal once it holds a trade. */
+export function TradeJournal(): ReactNode {
+  const { selection, range, rangeName, month, selectRange, selectMonth } = useJournalRange();
+  const hasClosedTrades = useJournalStore((state) => state.dayIndex.days.length > 0);
+  const [selectedTab, setSelectedTab] = useState<JournalTab | null>(null);
+  const [filter, setFilter] = useState(EMPTY_TRADE_FILTER);
+  const entriesByTab = useJournalEntries(range, filter);
+  const tab = selectedTab ?? (hasClosedTrades ? 'CLOSED' : 'OPEN');
+  const canWidenRange = hasClosedTrades && selection !== 'ALL_TIME';
+
+  return (
+    <>
+      <RangeSelector selection={selection} range={range} onSelect={selectRange} />
+      <JournalList
+        entries={entriesByTab[tab]}
+        overview={
+          <RangeOverview
+            range={range}
+            rangeName={rangeName}
+            month={month}
+            onMonthChange={selectMonth}
+          />
+        }
+        toolbarProps={{
+          tab,
+          onTabChange: setSelectedTab,
+          entriesByTab,
+          filter,
+          onFilterChange: setFilter,
+        }}
+        emptyState={
+          <EmptyListState
+            tab={tab}
+            filter={filter}
+            onClearFilter={() => setFilter(EMPTY_TRADE_FILTER)}
+            onShowAllTime={canWidenRange ? () => selectRange('ALL_TIME') : undefined}
+          />
+        }
+      />
+      <AddTradeButton />
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import {
+  formatRangeName,
+  getMonthRange,
+  resolveRange,
+  type DateRange,
+  type IsoDate,
+  type RangeSelection,
+} from '@lotbook/core';
+import { useMemo, useState } from 'react';
+
+import { clampDate } from '../../components/dates/dateBounds';
+import { useJournalStore, useToday } from '../../stores/storeHooks';
+
+export interface JournalRange {
+  selection: RangeSelection;
+  range: DateRange;
+  rangeName: string;
+  /** A date in the month that the grid shows. */
+  month: IsoDate;
+  selectRange: (selection: RangeSelection) => void;
+  selectMonth: (month: IsoDate) => void;
+}
+
+/** A new range moves the grid to its latest month. With Month selected, the range follows the grid. */
+export function useJournalRange(): JournalRange {
+  const today = useToday();
+  const dayIndex = useJournalStore((state) => state.dayIndex);
+  const [selection, setSelection] = useState<RangeSelection>('MONTH');
+  const [browsedMonth, setBrowsedMonth] = useState<IsoDate | null>(null);
+  const range = useMemo(
+    () =>
+      selection === 'MONTH'
+        ? getMonthRange(browsedMonth ?? today)
+        : resolveRange(selection, today, dayIndex),
+    [selection, browsedMonth, today, dayIndex],
+  );
+
+  return {
+    selection,
+    range,
+    rangeName: selection === 'ALL_TIME' ? 'All time' : formatRangeName(range, today),
+    month: browsedMonth ?? clampDate(range.endDate, { maxDate: today }),
+    selectRange(newSelection) {
+      setSelection(newSelection);
+      setBrowsedMonth(null);
+    },
+    selectMonth: setBrowsedMonth,
+  };
+}
