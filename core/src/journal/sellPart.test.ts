@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { buildOpenTrade, buildTradeContext } from '../../test/buildTrade';
 import { calculateValuePaise, convertRupeesToPaise } from '../money';
-import { createSaleFormSchema, sellPart } from './sellPart';
+import { sellPart } from './sellPart';
 import { calculateTradeResult } from './tradeResult';
 
 function sell(position, qty, overrides = {}) {
@@ -66,15 +66,9 @@ it.each([
   fc.assert(property, { seed: 1 });
 });
 
-it.each([
-  [{ qty: '11' }, 'qty', 'You hold only 10'],
-  [{ sellPrice: '' }, 'sellPrice', 'Enter a price'],
-  [{ sellDate: '2027-01-10' }, 'sellDate', 'Sell date can’t be before the buy date'],
-  [{ sellDate: '2027-01-16' }, 'sellDate', 'Sell date can’t be in the future'],
-])('rejects a sale form with %j', (overrides, field, message) => {
-  const form = { qty: '4', sellPrice: '110', sellDate: '2027-01-13', ...overrides };
-
-  const { error } = createSaleFormSchema(buildOpenTrade(), '2027-01-15').safeParse(form);
-
-  expect(error.issues).toMatchObject([{ path: [field], message }]);
+it('adds the brokerage of the sale to the sold part only', () => {
+  expect(sell(buildOpenTrade({ brokerage: 0.25 }), 4, { brokerage: 0.2 })).toMatchObject({
+    closedTrade: { brokerage: 0.3 },
+    openTrade: { brokerage: 0.15 },
+  });
 });

@@ -1,25 +1,17 @@
-import { z } from 'zod';
-
-import { formatNumber } from '../money';
+import { convertPaiseToRupees, convertRupeesToPaise } from '../money';
 import { toIsoTimestamp, type IsoDate } from '../time';
 import { getChargeRates } from './chargeSettings';
-import { createNumericFieldSchema } from './numericField';
 import { splitPosition } from './splitPosition';
-import { createSellDateSchema, type TradeContext } from './tradeForm';
-import {
-  CROSS_FIELD_TRADE_RULES,
-  tradeFieldsSchema,
-  type ClosedTrade,
-  type Trade,
-} from './tradeSchema';
+import type { TradeContext } from './tradeForm';
+import type { ClosedTrade, Trade } from './tradeSchema';
 
 export interface Sale {
   qty: number;
   sellPrice: number;
   sellDate: IsoDate;
+  /** The fee for this sale alone, on top of the sold part's share of the position's brokerage. */
+  brokerage?: number;
 }
-
-export type SaleFormValues = Record<keyof Sale, string>;
 
 export interface SellPartResult {
   closedTrade: ClosedTrade;
@@ -27,24 +19,16 @@ export interface SellPartResult {
   openTrade: Trade | null;
 }
 
-const { shape } = tradeFieldsSchema;
-const soldPartSchema = tradeFieldsSchema.check(...CROSS_FIELD_TRADE_RULES);
-
-export function createSaleFormSchema(
+/** Returns the part of `position` that `sale` takes, with `sale.brokerage` added, and the rest. */
+export function splitForSale(
   position: Trade,
-  today: IsoDate,
-): z.ZodType<Sale, SaleFormValues> {
-  const heldQty = shape.qty.max(position.qty, `You hold only ${formatNumber(position.qty)}`);
-  return z
-    .object({
-      qty: createNumericFieldSchema(heldQty),
-      sellPrice: createNumericFieldSchema(shape.sellPrice.unwrap()),
-      sellDate: createSellDateSchema(today),
-    })
-    .superRefine((sale, context) => {
-      const issues = soldPartSchema.safeParse({ ...position, ...sale }).error?.issues ?? [];
-      for (const { path, message } of issues) context.addIssue({ code: 'custom', path, message });
-    });
+  sale: Pick<Sale, 'qty' | 'brokerage'>,
+): [soldPart: Trade, openPart: Trade | null] {
+  const [soldPart, openPart] =
+    sale.qty === position.qty ? [position, null] : splitPosition(position, sale.qty);
+  const brokeragePaise =
+    convertRupeesToPaise(soldPart.brokerage) + convertRupeesToPaise(sale.brokerage ?? 0);
+  return [{ ...soldPart, brokerage: convertPaiseToRupees(brokeragePaise) }, openPart];
 }
 
 /** Sells `sale.qty` shares of `position`. The open part keeps the ID, which restore relies on. */
@@ -54,13 +38,17 @@ export function sellPart(
   { chargeSettings, nowMs, createId }: TradeContext,
 ): SellPartResult {
   const updatedAt = toIsoTimestamp(nowMs);
-  const sellLeg = { ...sale, chargeSettings: getChargeRates(chargeSettings), updatedAt };
-  if (sale.qty === position.qty) {
-    return { closedTrade: { ...position, ...sellLeg }, openTrade: null };
-  }
-  const [soldPart, openPart] = splitPosition(position, sale.qty);
+  const [soldPart, openPart] = splitForSale(position, sale);
+  const closedTrade = {
+    ...soldPart,
+    sellPrice: sale.sellPrice,
+    sellDate: sale.sellDate,
+    chargeSettings: getChargeRates(chargeSettings),
+    updatedAt,
+  };
+  if (openPart === null) return { closedTrade, openTrade: null };
   return {
-    closedTrade: { ...soldPart, ...sellLeg, id: createId(), createdAt: updatedAt },
+    closedTrade: { ...closedTrade, id: createId(), createdAt: updatedAt },
     openTrade: { ...openPart, updatedAt },
   };
 }

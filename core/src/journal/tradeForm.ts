@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import { toIsoTimestamp, type IsoDate } from '../time';
 import { getChargeRates, type ChargeRates, type ChargeSettings } from './chargeSettings';
+import { formatRupeeField } from './formatRupeeField';
 import { createNumericFieldSchema, formatNumericField } from './numericField';
 import {
   CROSS_FIELD_TRADE_RULES,
@@ -25,6 +26,14 @@ export interface TradeContext {
 
 const { shape } = tradeFieldsSchema;
 
+export const NUMERIC_FIELD_SCHEMAS = {
+  qty: createNumericFieldSchema(shape.qty),
+  buyPrice: createNumericFieldSchema(shape.buyPrice),
+  sellPrice: createNumericFieldSchema(shape.sellPrice),
+  brokerage: createNumericFieldSchema(shape.brokerage.nullable().transform((fee) => fee ?? 0)),
+  taxOverride: createNumericFieldSchema(shape.taxOverride),
+};
+
 /** Only forms compare with `today`: a stored trade stays valid if the device clock moves back. */
 export function createSellDateSchema(today: IsoDate): z.ZodType<IsoDate, IsoDate> {
   return shape.sellDate
@@ -34,15 +43,13 @@ export function createSellDateSchema(today: IsoDate): z.ZodType<IsoDate, IsoDate
 
 export function createTradeFormSchema(today: IsoDate): z.ZodType<TradeFields, TradeFormValues> {
   return tradeFieldsSchema
-    .extend({
-      qty: createNumericFieldSchema(shape.qty),
-      buyPrice: createNumericFieldSchema(shape.buyPrice),
-      sellPrice: createNumericFieldSchema(shape.sellPrice),
-      sellDate: createSellDateSchema(today).nullable(),
-      brokerage: createNumericFieldSchema(shape.brokerage.nullable().transform((fee) => fee ?? 0)),
-      taxOverride: createNumericFieldSchema(shape.taxOverride),
-    })
+    .extend({ ...NUMERIC_FIELD_SCHEMAS, sellDate: createSellDateSchema(today).nullable() })
     .check(...CROSS_FIELD_TRADE_RULES);
+}
+
+/** Returns "" for 0, which is how a blank brokerage field is read. */
+export function formatBrokerageField(rupees: number): string {
+  return rupees === 0 ? '' : formatRupeeField(rupees);
 }
 
 export function createEmptyTradeForm(buyDate: IsoDate): TradeFormValues {
@@ -71,12 +78,12 @@ export function convertTradeToForm(trade: Trade): TradeFormValues {
     symbol: trade.symbol,
     ipoId: trade.ipoId,
     qty: formatNumericField(trade.qty),
-    buyPrice: formatNumericField(trade.buyPrice),
+    buyPrice: formatRupeeField(trade.buyPrice),
     buyDate: trade.buyDate,
-    sellPrice: formatNumericField(trade.sellPrice),
+    sellPrice: formatRupeeField(trade.sellPrice),
     sellDate: trade.sellDate,
-    brokerage: formatNumericField(trade.brokerage),
-    taxOverride: formatNumericField(trade.taxOverride),
+    brokerage: formatBrokerageField(trade.brokerage),
+    taxOverride: formatRupeeField(trade.taxOverride),
     note: trade.note,
   };
 }
