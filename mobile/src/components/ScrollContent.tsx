@@ -1,9 +1,14 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { SCREEN_PADDING, SPACING } from '../theme/metrics';
 import { createStylesHook } from '../theme/themeHooks';
+import { ScrollToViewContext } from './ScrollToViewContext';
 import { useBottomInset } from './useBottomInset';
 
 /** Keeps the rest of the focused field and its error message above the keyboard. */
@@ -21,17 +26,29 @@ export function ScrollContent({ footer, contentStyle, children }: ScrollContentP
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   const hasFooter = Boolean(footer);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+
+  const scrollToView = useCallback((view: View) => {
+    if (contentRef.current === null) return;
+    view.measureLayout(contentRef.current, (_x, y) => {
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, y - SCREEN_PADDING) });
+    });
+  }, []);
 
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={CARET_CLEARANCE + (hasFooter ? footerHeight : 0)}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
         contentContainerStyle={[styles.container, { paddingBottom: hasFooter ? 0 : bottomInset }]}
       >
-        <View style={[styles.content, contentStyle]}>{children}</View>
+        <View ref={contentRef} style={[styles.content, contentStyle]}>
+          <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+        </View>
       </KeyboardAwareScrollView>
       {hasFooter && (
         <KeyboardStickyView
