@@ -7,8 +7,8 @@ import {
   type ServerConfig,
 } from '@lotbook/server';
 
+import { createSampleIpos } from '../samples/createSampleIpos';
 import { createMemoryFeedSource } from './createMemoryFeedSource';
-import { createSampleFeedSource } from './createSampleFeedSource';
 import { readFeedFile } from './readFeedFile';
 
 interface DevFeedSource extends FeedSource {
@@ -29,5 +29,10 @@ export async function openFeedSource(
     const path = resolve(environment.INIT_CWD ?? '.', environment.FEED_FILE);
     return { ...createMemoryFeedSource(await readFeedFile(path)), description: path };
   }
-  return { ...createSampleFeedSource(Date.now()), description: 'sample data' };
+  // The HTTP app calls `getIpos` on each minute boundary, so the samples follow the date.
+  return {
+    getIpos: createSampleIpos,
+    subscribe: () => () => undefined,
+    description: 'sample data',
+  };
 }

@@ -1,5 +1,6 @@
-import type { Ipo } from '@lotbook/core';
+import { toIsoTimestamp, type Ipo } from '@lotbook/core';
 
+import { getUpdateStartMs } from '../updateSchedule';
 import type { ImportEntry, ImportNotice, ImportRecord } from './ImportEntry';
 import { getIdentity } from './merge/findMatches';
 import type { FieldError } from './merge/ipoConsistency';
@@ -78,10 +79,19 @@ function mergeFile(entries: readonly ImportEntry[], index: IpoIndex, asOfMs: num
   return { ipos, notices };
 }
 
-function buildOutcome(previousIpo: Ipo | null, nextIpo: Ipo): IpoOutcome {
+/** True if the files changed the issue and changed it back, within the update that stored it. */
+function isOnlyRestamped(previousIpo: Ipo, nextIpo: Ipo, asOfMs: number): boolean {
+  const { updatedAt } = previousIpo;
+  if (updatedAt === null || Date.parse(updatedAt) < getUpdateStartMs(asOfMs)) return false;
+  return isJsonEqual({ ...previousIpo, updatedAt: toIsoTimestamp(asOfMs) }, nextIpo);
+}
+
+function buildOutcome(previousIpo: Ipo | null, nextIpo: Ipo, asOfMs: number): IpoOutcome {
   const change = { ipoId: nextIpo.id, previousIpo, nextIpo };
   if (previousIpo === null) return { ...change, kind: 'added' };
-  return { ...change, kind: isJsonEqual(previousIpo, nextIpo) ? 'unchanged' : 'changed' };
+  const isUnchanged =
+    isJsonEqual(previousIpo, nextIpo) || isOnlyRestamped(previousIpo, nextIpo, asOfMs);
+  return { ...change, kind: isUnchanged ? 'unchanged' : 'changed' };
 }
 
 /** Returns the effect of importing `files`, in order, on top of `storedIpos`. Writes nothing. */
@@ -97,7 +107,7 @@ export function planImport(
   const nextIposById = new Map(results.flatMap(({ ipos }) => ipos).map((ipo) => [ipo.id, ipo]));
   return {
     outcomes: [...nextIposById].map(([id, ipo]) =>
-      buildOutcome(storedIposById.get(id) ?? null, ipo),
+      buildOutcome(storedIposById.get(id) ?? null, ipo, asOfMs),
     ),
     notices: results.flatMap(({ notices }) => notices),
   };

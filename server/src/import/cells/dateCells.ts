@@ -21,6 +21,9 @@ const DATE_FORMATS = [
 const NUMERIC_DATE = /^(?<first>\d\d?) (?<second>\d\d?) \d+$/;
 const DATE_WITHOUT_YEAR = /^(?:\d\d? (?:\d\d?|[a-z]{3,})|[a-z]{3,} \d\d?)$/;
 const SERIAL_DATE = /^\d{5}(?: \d+)?$/;
+
+/** A spreadsheet program with a month-first locale swaps these two numbers as they are typed. */
+const WORKBOOK_DATE = /^\d{4}-(?<second>\d\d)-(?<first>\d\d)T00:00:00$/;
 /** A workbook's time cell is read with a placeholder date. */
 const TIME_OF_DAY =
   /^(?:[\d-]{10}T)?(?<hour>\d\d?)(?:[:.](?<minute>\d\d)(?::\d\d)?)? ?(?:(?<period>[ap])\.?m\.?)?$/i;
@@ -80,7 +83,7 @@ export function parseDate(text: string): IsoDate {
  */
 export function isScheduleMonthFirst(dateTexts: readonly string[]): boolean {
   const dates = dateTexts
-    .map((text) => NUMERIC_DATE.exec(normalizeDateText(text))?.groups)
+    .map((text) => (WORKBOOK_DATE.exec(text) ?? NUMERIC_DATE.exec(normalizeDateText(text)))?.groups)
     .filter((groups) => groups !== undefined);
   const firstNumbers = new Set(dates.map(({ first }) => Number(first)));
   const secondNumbers = new Set(dates.map(({ second }) => Number(second)));

@@ -10,7 +10,8 @@ export interface PriceBand {
 const MAX_EXACT_SIGNIFICANT_DIGITS = 15;
 const CURRENCY_MARKS = /₹|\b(?:rs|re|inr)(?![a-z])\.?|\/-/gi;
 /** Digits are ungrouped, or grouped as in 1,200,000 or 12,00,000. */
-const DECIMAL_NUMBER = /^[+-]?(?:(?:\d+|[1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.\d+)?|\.\d+)$/;
+const DECIMAL_NUMBER =
+  /^[+-]?(?:(?:\d+|[1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.\d+)?|\.\d+)(?:e[+-]?\d\d?)?$/i;
 const DECIMAL_COMMA_NUMBER = /^[+-]?[\d.]+,\d+$/;
 const POINT_GROUPED_NUMBER = /^[+-]?[1-9]\d{0,2}\.\d{3}$/;
 const AMOUNT_UNITS = [
@@ -84,7 +85,11 @@ export function parseCrore(text: string, header: string): number {
   const cellUnit = AMOUNT_UNITS.find(({ pattern }) => pattern.test(text));
   const unit = cellUnit ?? AMOUNT_UNITS.find(({ pattern }) => pattern.test(header));
   const numberText = text.replace(cellUnit?.pattern ?? '', '').replace(CURRENCY_MARKS, '');
-  return roundToExactDigits((parseDigits(numberText, text) * (unit?.rupees ?? CRORE)) / CRORE);
+  const amount = parseDigits(numberText, text);
+  if (unit === undefined && amount >= CRORE) {
+    throw new CellError(text, 'is too large for crore; write the amount in crore, not rupees');
+  }
+  return roundToExactDigits((amount * (unit?.rupees ?? CRORE)) / CRORE);
 }
 
 /** Reads two prices joined by "to" or a dash, or one price as a fixed-price band. */

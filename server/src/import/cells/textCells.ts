@@ -4,12 +4,12 @@ import { CellError } from './CellError';
 
 const UNKNOWN_VALUE = /^(?:(?:₹ ?)?[-–—]*|n\.?\/?a\.?|tb[ad]|null)$/i;
 const SPREADSHEET_ERROR = /^#(?:#+|N\/A|[A-Z/0]+[!?])$/;
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
+const INVISIBLE_CHARACTERS = /(?![\t\n\r])[\p{Cc}\u00ad\u200b\u200e\u200f\u2060\ufeff]/gu;
 
 /** Trims `text` and reduces each run of spaces to one. Line breaks remain. */
 export function normalizeCellText(text: string): string {
   return text
-    .normalize()
+    .normalize('NFKC')
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/[^\S\n]+/g, ' ')
     .trim();

@@ -1,5 +1,6 @@
 import { unzipSync } from 'fflate';
-import readXlsxFile, { type Sheet } from 'read-excel-file/node';
+// The `node` entry streams the archive, and never settles for some damaged files.
+import readXlsxFile, { type Sheet } from 'read-excel-file/universal';
 
 import { roundToExactDigits } from '../cells/numberCells';
 import type { ImportEntry } from '../ImportEntry';
