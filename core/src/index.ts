@@ -1,3 +1,4 @@
+export * from './backup';
 export * from './ipo';
 export * from './journal';
 export * from './money';

@@ -48,7 +48,7 @@ export function sellPart(
   };
   if (openPart === null) return { closedTrade, openTrade: null };
   return {
-    closedTrade: { ...closedTrade, id: createId(), createdAt: updatedAt },
+    closedTrade: { ...closedTrade, id: createId(), splitFromId: position.id, createdAt: updatedAt },
     openTrade: { ...openPart, updatedAt },
   };
 }

@@ -104,6 +104,7 @@ export function convertFormToTrade(
 ): Trade {
   const updatedAt = toIsoTimestamp(nowMs);
   return {
+    ...existingTrade,
     ...fields,
     id: existingTrade?.id ?? createId(),
     chargeSettings:

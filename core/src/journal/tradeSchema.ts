@@ -56,16 +56,21 @@ export const tradeFieldsSchema = z.object({
 
 export type TradeFields = z.infer<typeof tradeFieldsSchema>;
 
+/** Reports `message` on `field`. The rule is skipped while `field` or `operandField` is invalid. */
 function defineRule(
   field: keyof TradeFields,
   message: string,
   isSatisfied: (trade: TradeFields) => boolean,
+  operandField = field,
 ): z.core.$ZodCheck<TradeFields> {
   return z.refine(isSatisfied, {
     path: [field],
     error: message,
     // By default zod skips an object's refinements once any field is invalid.
-    when: ({ issues }) => issues.every(({ path }) => path !== undefined && path[0] !== field),
+    when: ({ issues }) =>
+      issues.every(
+        ({ path }) => path !== undefined && path[0] !== field && path[0] !== operandField,
+      ),
   });
 }
 
@@ -93,6 +98,7 @@ export const CROSS_FIELD_TRADE_RULES = [
     'sellDate',
     'Sell date can’t be before the buy date',
     ({ buyDate, sellDate }) => sellDate === null || sellDate >= buyDate,
+    'buyDate',
   ),
   defineRule(
     'side',
@@ -104,11 +110,13 @@ export const CROSS_FIELD_TRADE_RULES = [
     'buyPrice',
     'Buy value can be at most ₹100 crore',
     ({ buyPrice, qty }) => !exceedsLegLimit(buyPrice, qty),
+    'qty',
   ),
   defineRule(
     'sellPrice',
     'Sell value can be at most ₹100 crore',
     ({ sellPrice, qty }) => !exceedsLegLimit(sellPrice, qty),
+    'qty',
   ),
 ];
 
@@ -122,6 +130,8 @@ export const tradeSchema = tradeFieldsSchema
     chargeSettings: chargeRatesSchema.nullable(),
     /** Purchases in time order, then sales. Empty unless the trade came from a tradebook. */
     fills: z.array(fillReferenceSchema),
+    /** The ID of the open position of which this trade is a sold part. */
+    splitFromId: z.string().optional(),
     createdAt: z.iso.datetime(),
     updatedAt: z.iso.datetime(),
   })

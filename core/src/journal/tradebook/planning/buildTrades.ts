@@ -94,6 +94,7 @@ function buildPositionTrades(
       taxOverride: trade.taxOverride ?? part.taxOverride,
       note: part.note,
       fills: isPricedByFills ? trade.fills : [...part.fills, ...trade.fills],
+      splitFromId: isLast ? position.splitFromId : position.id,
       createdAt: isLast ? position.createdAt : trade.createdAt,
     };
   });

@@ -1,0 +1,26 @@
+import { serializeBackup } from '@lotbook/core';
+import { buildBackup } from '@lotbook/core/test/buildBackup';
+import { buildTrade } from '@lotbook/core/test/buildTrade';
+
+import { captureScreen } from '../support/captureScreen';
+import { chooseFile } from '../support/chooseFile';
+import { test } from '../support/fixtures';
+
+test('Backup and restore', async ({ page, launchApp }) => {
+  await launchApp({ journal: 'sample' });
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Backup and restore' }).click();
+  await captureScreen(page, 'backup');
+
+  await chooseFile(page, 'Choose backup file', 'trades.csv', 'date,symbol');
+  await captureScreen(page, 'backup-wrong-file');
+
+  const trades = Array.from({ length: 1284 }, (_, index) => buildTrade({ id: `trade-${index}` }));
+  await chooseFile(
+    page,
+    'Choose backup file',
+    'backup.json',
+    serializeBackup(buildBackup({ trades })),
+  );
+  await captureScreen(page, 'backup-review');
+});

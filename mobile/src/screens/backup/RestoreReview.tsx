@@ -1,0 +1,88 @@
+import {
+  formatDate,
+  formatNumber,
+  getIndiaDate,
+  type Backup,
+  type RestorePlan,
+} from '@lotbook/core';
+import { useState, type ReactNode } from 'react';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { RowGroup } from '../../components/RowGroup';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Section } from '../../components/Section';
+import { SwitchRow } from '../../components/SwitchRow';
+import { Text } from '../../components/Text';
+import { RecordCounts } from './RecordCounts';
+import type { RestorePreview } from './useBackupFlow';
+
+interface RestoreReviewProps extends RestorePreview {
+  isRestoring: boolean;
+  onConfirm: (backup: Backup, shouldReplaceSettings: boolean) => void;
+  onCancel: () => void;
+}
+
+function RecordsCard({ records }: { records: Backup | RestorePlan }): ReactNode {
+  return (
+    <Card>
+      <RecordCounts
+        tradeCount={records.trades.length}
+        dayNoteCount={records.dayNotes.length}
+        watchItemCount={records.watchlist.length}
+      />
+    </Card>
+  );
+}
+
+/** Shows what a backup holds and what restoring it would change, before anything is written. */
+export function RestoreReview({
+  backup,
+  plan,
+  isRestoring,
+  onConfirm,
+  onCancel,
+}: RestoreReviewProps): ReactNode {
+  const [shouldReplaceSettings, setShouldReplaceSettings] = useState(false);
+  const exportDate = getIndiaDate(Date.parse(backup.exportedAt));
+  const footer = (
+    <>
+      <Button
+        label="Restore"
+        isBusy={isRestoring}
+        onPress={() => onConfirm(backup, shouldReplaceSettings)}
+      />
+      <Button label="Cancel" variant="plain" isDisabled={isRestoring} onPress={onCancel} />
+    </>
+  );
+
+  return (
+    <ScrollContent footer={footer}>
+      <Section title={`In the backup of ${formatDate(exportDate, 'dayMonthYear')}`}>
+        <RecordsCard records={backup} />
+      </Section>
+      <Section title="To be added or updated">
+        <RecordsCard records={plan} />
+        <Text variant="caption" color="textMuted">
+          Where this phone has the same record, the newer version is kept. Nothing is deleted.
+        </Text>
+        {plan.duplicateTradeCount > 0 && (
+          <Banner
+            icon="copy-outline"
+            tone="warning"
+            message={`Trades left out because this phone already imported them from a tradebook: ${formatNumber(plan.duplicateTradeCount)}`}
+          />
+        )}
+      </Section>
+      <RowGroup>
+        <SwitchRow
+          title="Replace my settings"
+          subtitle="Use the backup’s charge rates, theme and alerts"
+          isOn={shouldReplaceSettings}
+          onChange={setShouldReplaceSettings}
+        />
+      </RowGroup>
+    </ScrollContent>
+  );
+}
