@@ -35,7 +35,7 @@ export function formatReminderTiming(
 
 /** Summarises the result of `listActiveReminders`: "Next reminder Thu, 14 Jan". */
 export function formatNextReminder(timings: readonly ReminderTiming[], today: IsoDate): string {
-  if (timings.length === 0) return 'No reminders set';
+  if (timings.length === 0) return 'No upcoming reminders';
   const nextTiming = timings.find((timing) => timing.status === 'upcoming');
   if (nextTiming === undefined) return 'Reminder date TBA';
   const date = getIndiaDate(nextTiming.fireAtMs);

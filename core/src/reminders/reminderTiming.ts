@@ -51,3 +51,14 @@ export function listActiveReminders(item: WatchItem, ipo: Ipo, nowMs: number): R
     .map((eventType) => getReminderTiming(ipo, eventType, nowMs))
     .filter(isReminderAvailable);
 }
+
+export function countActiveReminders(
+  items: readonly WatchItem[],
+  iposById: ReadonlyMap<string, Ipo>,
+  nowMs: number,
+): number {
+  return items.flatMap((item) => {
+    const ipo = iposById.get(item.ipoId);
+    return ipo ? listActiveReminders(item, ipo, nowMs) : [];
+  }).length;
+}

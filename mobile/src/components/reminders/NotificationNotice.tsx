@@ -41,7 +41,6 @@ export function NotificationNotice({ blocker }: { blocker: NotificationBlocker }
         <Text variant="labelStrong" isCompact>
           {label}
         </Text>
-        {role === 'link' && <Icon name="open-outline" size={14} color="textPrimary" />}
       </Touchable>
     </View>
   );
@@ -58,9 +57,7 @@ const useStyles = createStylesHook((colors) => ({
   message: { flex: 1, paddingLeft: SPACING.sm, paddingVertical: SPACING.sm },
   action: {
     minHeight: TOUCH_TARGET_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
+    justifyContent: 'center',
     paddingHorizontal: SPACING.md,
   },
 }));

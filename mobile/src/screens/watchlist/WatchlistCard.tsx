@@ -1,0 +1,92 @@
+import {
+  BOARD_LABELS,
+  formatPriceBand,
+  getCountdown,
+  getIndiaTime,
+  getIpoStatusAt,
+  TO_BE_ANNOUNCED,
+  type Ipo,
+  type WatchItem,
+} from '@lotbook/core';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { Monogram } from '../../components/ipo/Monogram';
+import { StageBadge } from '../../components/ipo/StageBadge';
+import { ReminderButton } from '../../components/reminders/ReminderButton';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useAppNavigation } from '../../navigation/routes';
+import { useNowMs } from '../../stores/storeHooks';
+import { SPACING } from '../../theme/metrics';
+import { HeadlineFigure } from './HeadlineFigure';
+import { WatchlistCardFooter } from './WatchlistCardFooter';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'remove', label: 'Remove from watchlist' }];
+
+interface WatchlistCardProps {
+  item: WatchItem;
+  ipo: Ipo;
+  onRemove: () => void;
+}
+
+export function WatchlistCard({ item, ipo, onRemove }: WatchlistCardProps): ReactNode {
+  const navigation = useAppNavigation();
+  const now = getIndiaTime(useNowMs());
+  const status = getIpoStatusAt(ipo, now);
+  const priceBand = formatPriceBand(ipo);
+
+  // The other buttons are siblings of the card's, because screen readers skip a nested control.
+  return (
+    <Card variant="unpadded">
+      <Touchable
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={onRemove}
+        onPress={() => navigation.navigate('IpoDetail', { ipoId: ipo.id })}
+        style={styles.summary}
+      >
+        <View style={styles.header}>
+          <Monogram name={ipo.name} />
+          <View style={styles.titles}>
+            <Text variant="heading" numberOfLines={3}>
+              {ipo.name}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {BOARD_LABELS[ipo.board]} ·{' '}
+              {priceBand === TO_BE_ANNOUNCED ? (
+                'Price TBA'
+              ) : (
+                <Text variant="figureCaption" color="textMuted">
+                  {priceBand}
+                </Text>
+              )}
+            </Text>
+          </View>
+        </View>
+        <View style={styles.stage}>
+          <StageBadge ipo={ipo} status={status} countdown={getCountdown(ipo, now)} />
+          <HeadlineFigure ipo={ipo} status={status} />
+        </View>
+      </Touchable>
+      <View style={styles.bell}>
+        <ReminderButton ipo={ipo} variant="plain" />
+      </View>
+      <WatchlistCardFooter item={item} ipo={ipo} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.md },
+  header: { flexDirection: 'row', gap: SPACING.md, paddingRight: SPACING.xxl },
+  titles: { flex: 1, gap: SPACING.xxs },
+  stage: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  bell: { position: 'absolute', top: SPACING.md, right: SPACING.xs },
+});
