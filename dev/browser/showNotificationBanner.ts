@@ -1,5 +1,3 @@
-import './notificationBanner.css';
-
 import type { NotificationContent } from '@lotbook/core';
 
 const CONTAINER_ID = 'notification-banners';

@@ -1,5 +1,3 @@
-import './preview.css';
-
 import { App } from '@lotbook/mobile/src/App';
 import { createClock, type Clock } from '@lotbook/mobile/src/services/clock';
 import { createDeviceServices } from '@lotbook/mobile/src/services/device/createDeviceServices';
@@ -27,8 +25,17 @@ function createPreviewClock(startTimestamp: string): Clock {
   return createClock(() => Date.now() + offsetMs);
 }
 
+/** Links `public/preview.css`. `expo start --no-dev` would omit an imported style sheet. */
+function linkStyleSheet(): void {
+  const link = document.createElement('link');
+  link.rel = 'stylesheet';
+  link.href = '/preview.css';
+  document.head.append(link);
+}
+
 /** Runs the app with stand-ins for what a browser lacks. The query string configures them. */
 export async function startBrowserPreview(defaultFeedPort: string): Promise<void> {
+  linkStyleSheet();
   const query = new URLSearchParams(location.search);
   const feedUrl = `http://${location.hostname}:${query.get('feedPort') ?? defaultFeedPort}`;
   const clock = createPreviewClock(query.get('now') ?? new Date().toISOString());

@@ -2,6 +2,7 @@ import {
   formatBiddingDates,
   formatBiddingHours,
   formatLastDayNote,
+  isBeforeClose,
   type IpoListItem,
 } from '@lotbook/core';
 import type { ReactNode } from 'react';
@@ -25,8 +26,7 @@ export function BiddingWindow({ ipo, status }: Pick<IpoListItem, 'ipo' | 'status
     const isStacked = isNarrowScreen || dates.length > MAX_INLINE_DATES_LENGTH;
     const lines = isStacked ? [dates, hours] : [`${dates} · ${hours}`];
     const lastDayNote = formatLastDayNote(ipo);
-    const isBeforeClose = status === 'UPCOMING' || status === 'ONGOING';
-    return isBeforeClose && lastDayNote !== null ? [...lines, lastDayNote] : lines;
+    return isBeforeClose(status) && lastDayNote !== null ? [...lines, lastDayNote] : lines;
   }
 
   return (
