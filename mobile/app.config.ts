@@ -8,9 +8,7 @@ import packageJson from './package.json';
 import { withAsyncStorageSize } from './plugins/withAsyncStorageSize';
 import { withDataExtractionRules } from './plugins/withDataExtractionRules';
 import { withoutRemotePush } from './plugins/withoutRemotePush';
-
-const DARK_COLORS = { background: '#080a0f' };
-const LIGHT_COLORS = { background: '#f5f7fa', primary: '#3f59d1' };
+import { COLORS } from './src/theme/colors';
 
 interface AppVariant {
   slug: string;
@@ -55,17 +53,17 @@ export function createAppConfig({ slug, applicationId, assetDirectory }: AppVari
     plugins: [
       [
         'expo-notifications',
-        { icon: `${assetDirectory}/notification-icon.png`, color: LIGHT_COLORS.primary },
+        { icon: `${assetDirectory}/notification-icon.png`, color: COLORS.light.primary },
       ],
       [
         'expo-splash-screen',
         {
           image: `${assetDirectory}/splash-light.png`,
           imageWidth: 96,
-          backgroundColor: LIGHT_COLORS.background,
+          backgroundColor: COLORS.light.background,
           dark: {
             image: `${assetDirectory}/splash-dark.png`,
-            backgroundColor: DARK_COLORS.background,
+            backgroundColor: COLORS.dark.background,
           },
         },
       ],

@@ -4,9 +4,7 @@ import path from 'node:path';
 import { Resvg } from '@resvg/resvg-js';
 
 import { BRAND_ICON_COLORS, BRAND_MARK_PATH, BRAND_MARK_SIZE } from '../../mobile/assets/brandMark';
-
-const DARK_COLORS = { primary: '#7c9cff' };
-const LIGHT_COLORS = { primary: '#3f59d1' };
+import { COLORS } from '../../mobile/src/theme/colors';
 
 interface BrandImage {
   sizePx: number;
@@ -20,13 +18,13 @@ const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
 
 const IMAGES_BY_PATH: Record<string, BrandImage> = {
   'mobile/assets/icon.png': { sizePx: 1024, markScale: 0.6, background: 'square' },
-  'mobile/assets/icon-dark.png': { sizePx: 1024, markScale: 0.6, markColor: DARK_COLORS.primary },
+  'mobile/assets/icon-dark.png': { sizePx: 1024, markScale: 0.6, markColor: COLORS.dark.primary },
   'mobile/assets/android-icon-background.png': { sizePx: 1024, markScale: 0, background: 'square' },
   // A launcher shows the middle two thirds of this layer and may mask it to a circle.
   'mobile/assets/android-icon-foreground.png': { sizePx: 1024, markScale: 0.37 },
   'mobile/assets/notification-icon.png': { sizePx: 96, markScale: 0.875 },
-  'mobile/assets/splash-light.png': { sizePx: 1024, markScale: 1, markColor: LIGHT_COLORS.primary },
-  'mobile/assets/splash-dark.png': { sizePx: 1024, markScale: 1, markColor: DARK_COLORS.primary },
+  'mobile/assets/splash-light.png': { sizePx: 1024, markScale: 1, markColor: COLORS.light.primary },
+  'mobile/assets/splash-dark.png': { sizePx: 1024, markScale: 1, markColor: COLORS.dark.primary },
   'dev/brand/favicon.png': { sizePx: 96, markScale: 0.7, background: 'rounded' },
 };
 

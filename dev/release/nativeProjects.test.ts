@@ -13,7 +13,7 @@ let projectDirectory;
 
 beforeAll(() => {
   projectDirectory = mkdtempSync(path.join(tmpdir(), 'lotbook-prebuild-'));
-  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins']) {
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins', 'src/theme']) {
     cpSync(path.join(MOBILE_DIRECTORY, name), path.join(projectDirectory, name), {
       recursive: true,
     });

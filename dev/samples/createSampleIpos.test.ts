@@ -1,6 +1,6 @@
 import { getIndiaInstantMs, getListingGain, groupIpos, isFixedPrice } from '@lotbook/core';
+import { parseIndiaTime } from '@lotbook/core/test/parseIndiaTime';
 
-import { parseIndiaTime } from '../../core/test/parseIndiaTime';
 import { createSampleIpos } from './createSampleIpos';
 
 const MS_PER_HOUR = 3_600_000;
