@@ -56,6 +56,8 @@ test('watchlist rows', async ({ page, context, launchApp }) => {
   await context.setOffline(false);
   await openReminderSheet(page, 'Kaveri Grid Systems');
   await captureScreen(page, 'reminders');
+  await launchApp({ indiaTime: '2027-01-14 09:00' });
+  await captureScreen(page, 'reminders-banner');
 });
 
 test('watchlist in every stage', async ({ page, launchApp }) => {

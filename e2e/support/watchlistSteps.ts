@@ -3,15 +3,6 @@ import { expect } from '@playwright/test';
 const SWIPE_STEP_COUNT = 8;
 const SWIPE_STEP_DISTANCE = 16;
 
-/** Stars each of `names` in the IPO list's tab for `group`. */
-export async function starIpos(page, group, names) {
-  await page.getByRole('tab', { name: group }).click();
-  for (const name of names) {
-    await page.getByRole('button', { name: `Star ${name}` }).click();
-    await expect(page.getByRole('button', { name: `Unstar ${name}` })).toBeVisible();
-  }
-}
-
 export async function openReminderSheet(page, name) {
   await page.getByRole('button', { name: `Reminders for ${name}` }).click();
   await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport({ ratio: 1 });
