@@ -4,6 +4,10 @@ export interface ImportFailure {
   message: string;
 }
 
-export function createFailure(message: string): ImportFailure {
+export function createImportFailure(message: string): ImportFailure {
   return { status: 'failed', message };
 }
+
+export const WORKBOOK_FAILURE = createImportFailure(
+  'This is an Excel workbook. Open it in a spreadsheet app, save it as CSV, and choose that file.',
+);

@@ -1,6 +1,6 @@
 import type { DateRange, IsoDate } from '../../../time';
 import { compareFillTimes, createFillKeyGenerator, type Fill } from '../fill';
-import { createFailure, type ImportFailure } from '../importFailure';
+import { createImportFailure, WORKBOOK_FAILURE, type ImportFailure } from '../importFailure';
 import type { IncrementalTask } from '../incrementalTask';
 import type { Broker } from './brokerLayouts';
 import { readCsvChunks } from './csvChunks';
@@ -72,7 +72,7 @@ function* readTable(
 
   const [firstFill, lastFill] = [fills.at(0), fills.at(-1)];
   if (firstFill === undefined || lastFill === undefined) {
-    return createFailure(describeEmptyTradebook(skippedRowCounts));
+    return createImportFailure(describeEmptyTradebook(skippedRowCounts));
   }
   if (compareFillTimes(firstFill, lastFill) > 0) fills.reverse();
   const { broker } = table.layout;
@@ -84,20 +84,16 @@ export function* parseTradebook(
   fileText: string,
   today: IsoDate,
 ): IncrementalTask<Tradebook | ImportFailure> {
-  if (fileText.startsWith(ZIP_SIGNATURE)) {
-    return createFailure(
-      'This is an Excel workbook. Open it in a spreadsheet app, save it as CSV, and choose that file.',
-    );
-  }
+  if (fileText.startsWith(ZIP_SIGNATURE)) return WORKBOOK_FAILURE;
   const text = fileText.replaceAll('\uFEFF', '').replace(/\r\n?/g, '\n');
-  if (text.trim() === '') return createFailure('This file is empty. Download it again.');
+  if (text.trim() === '') return createImportFailure('This file is empty. Download it again.');
 
   const table = findTable(text);
   if (table.status === 'failed') return table;
   try {
     return yield* readTable(table, today);
   } catch (error) {
-    if (error instanceof RowError) return createFailure(error.message);
+    if (error instanceof RowError) return createImportFailure(error.message);
     throw error;
   }
 }

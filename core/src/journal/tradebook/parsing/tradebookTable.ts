@@ -1,4 +1,4 @@
-import { createFailure, type ImportFailure } from '../importFailure';
+import { createImportFailure, type ImportFailure } from '../importFailure';
 import { matchHeader, type Field, type HeaderMatch } from './brokerLayouts';
 import { readCsvChunks, type CsvRow } from './csvChunks';
 
@@ -27,12 +27,12 @@ export function findTable(text: string): TradebookTable | ImportFailure {
       if (match.missingColumns.length === 0) {
         return { ...match, status: 'found', text, delimiter, headerRow };
       }
-      return createFailure(
+      return createImportFailure(
         `This looks like a ${match.layout.broker} file, but it has no “${match.missingColumns.join('” or “')}” column. Download it again and import it unchanged.`,
       );
     }
   }
-  return createFailure(
+  return createImportFailure(
     'The columns in this file don’t match a Zerodha tradebook, Dhan transactions or Groww order history. Check that it is the right report, saved as CSV.',
   );
 }

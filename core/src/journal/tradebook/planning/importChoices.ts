@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { IsoDate } from '../../../time';
+import { formatRupeeField } from '../../formatRupeeField';
 import { createNumericFieldSchema } from '../../numericField';
 import { MAX_LEG_RUPEES, tradeFieldsSchema, type Trade, type TradeKind } from '../../tradeSchema';
 
@@ -17,6 +18,8 @@ export interface UnmatchedSale {
   leftOutQty: number;
   /** The open positions that the shares may have come from, likeliest first. */
   candidatePositions: Trade[];
+  /** The candidate whose name resembles `symbol`, if there is one. */
+  suggestedPositionId: string | null;
 }
 
 export interface ManualPurchase {
@@ -74,6 +77,16 @@ export function createManualPurchaseSchema(
   });
 }
 
+export function createManualPurchaseForm(resolution?: SaleResolution): ManualPurchaseFormValues {
+  if (resolution?.type !== 'MANUAL') return { kind: 'STOCK', buyPrice: '', buyDate: null };
+  const { kind, buyPrice, buyDate } = resolution;
+  return { kind, buyPrice: formatRupeeField(buyPrice), buyDate };
+}
+
 export const etfTaxFormSchema = z.object({
   taxOverride: createNumericFieldSchema(shape.taxOverride.unwrap()),
 });
+
+export function createEtfTaxForm(etfTrade: EtfTrade): z.input<typeof etfTaxFormSchema> {
+  return { taxOverride: formatRupeeField(etfTrade.taxOverride) };
+}

@@ -1,7 +1,7 @@
 import { formatNumber } from '../../../money';
 import { formatDate } from '../../../time';
 import { MAX_LEG_RUPEES, MAX_TRADE_COUNT, MAX_TRADE_QTY, type Trade } from '../../tradeSchema';
-import { createFailure, type ImportFailure } from '../importFailure';
+import { createImportFailure, type ImportFailure } from '../importFailure';
 
 /** Keeps a stored trade well below the 2 MB that Android can read back. */
 const MAX_FILLS_PER_TRADE = 5000;
@@ -21,12 +21,12 @@ export function findLimitFailure(
 ): ImportFailure | null {
   const trade = savedTrades.find(isTooLarge);
   if (trade !== undefined) {
-    return createFailure(
+    return createImportFailure(
       `The ${trade.symbol} trade of ${formatDate(trade.buyDate, 'dayMonthYear')} is too large. A trade can have at most 1 crore shares, ₹100 crore a side and ${formatNumber(MAX_FILLS_PER_TRADE)} rows.`,
     );
   }
   if (finalTradeCount > MAX_TRADE_COUNT) {
-    return createFailure(
+    return createImportFailure(
       `This file would take your journal to ${formatNumber(finalTradeCount)} trades, and it holds at most ${formatNumber(MAX_TRADE_COUNT)}. Import a shorter period.`,
     );
   }

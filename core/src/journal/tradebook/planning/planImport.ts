@@ -21,6 +21,8 @@ export interface ImportPlan {
   trades: Trade[];
   /** The change to the journal's all-time totals. */
   pnlChange: PnlChange;
+  /** Trades entered by hand that only gain references to their fills. */
+  linkedTradeCount: number;
   alreadyImportedFillCount: number;
   unmatchedSales: UnmatchedSale[];
   etfTrades: EtfTrade[];
@@ -90,6 +92,7 @@ export function* planImport(
       status: 'planned',
       trades,
       pnlChange,
+      linkedTradeCount: savedTrades.length - trades.length,
       alreadyImportedFillCount: tradebook.fills.length - newFillCount,
       unmatchedSales: plans.flatMap((plan) => plan.unmatchedSales),
       etfTrades: plans.flatMap((plan) => plan.etfTrades),

@@ -43,6 +43,15 @@ it('offers allotments dated up to the sale, the most similar name first', () => 
   expect(sale.candidatePositions.map((trade) => trade.id)).toEqual(['allotment', 'other']);
 });
 
+it.each([
+  ['Infosys Ltd', 'allotment'],
+  ['Indus Towers', null],
+])('for a sale of INFY and an allotment of %s, suggests %s', (symbol, expected) => {
+  const [sale] = planRows([buildSell(10, 120, 1)], [{ ...ALLOTMENT, symbol }]).unmatchedSales;
+
+  expect(sale.suggestedPositionId).toBe(expected);
+});
+
 it('offers a manually entered position of the same symbol', () => {
   const position = buildOpenTrade({ symbol: 'infy', buyDate: '2025-01-01' });
 

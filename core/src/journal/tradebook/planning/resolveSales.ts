@@ -5,6 +5,8 @@ import { matchFifo, type Match } from '../matching/matchLegs';
 import { createPositionLeg } from '../matching/tradeFills';
 import type { ImportChoices, ManualPurchase, UnmatchedSale } from './importChoices';
 
+const MIN_SUGGESTION_PREFIX_LENGTH = 3;
+
 export interface ResolvedMatch extends Match {
   /** Set for a purchase that the user entered in the preview. */
   kind?: TradeKind;
@@ -45,9 +47,9 @@ export function resolveSales(
 ): ResolvedSales {
   const matches: ResolvedMatch[] = [];
   const unsoldLegs = new Map<Trade, Leg[]>();
+  const getSimilarity = (position: Trade): number => countCommonPrefix(symbol, position.symbol);
 
   function listCandidates(sell: Leg): Trade[] {
-    const getSimilarity = (position: Trade): number => countCommonPrefix(symbol, position.symbol);
     return positions
       .filter((position) => position.buyDate <= sell.date && unsoldLegs.get(position)?.length !== 0)
       .sort((first, second) => getSimilarity(second) - getSimilarity(first));
@@ -76,7 +78,20 @@ export function resolveSales(
       if (position !== undefined) leftOutQty = sellFromPosition(sell, position);
     }
     const sellPrice = calculateAveragePrice(getValuePaise(sell.portions), qty);
-    return { id, symbol, sellDate, qty, sellPrice, leftOutQty, candidatePositions };
+    const suggestion = candidatePositions.find(
+      (position) => getSimilarity(position) >= MIN_SUGGESTION_PREFIX_LENGTH,
+    );
+    const suggestedPositionId = suggestion?.id ?? null;
+    return {
+      id,
+      symbol,
+      sellDate,
+      qty,
+      sellPrice,
+      leftOutQty,
+      candidatePositions,
+      suggestedPositionId,
+    };
   });
 
   for (const buy of [...unsoldLegs.values()].flat()) {

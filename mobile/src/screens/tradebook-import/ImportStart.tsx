@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { IconTile } from '../../components/IconTile';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Text } from '../../components/Text';
+import { SPACING } from '../../theme/metrics';
+import { BrokerGuide } from './BrokerGuide';
+import { MAX_FILE_SIZE_MB } from './pickTradebookFile';
+
+interface ImportStartProps {
+  isPicking: boolean;
+  onChooseFile: () => void;
+}
+
+export function ImportStart({ isPicking, onChooseFile }: ImportStartProps): ReactNode {
+  return (
+    <ScrollContent
+      footer={
+        <>
+          <Button
+            label="Choose file"
+            icon="document-outline"
+            isBusy={isPicking}
+            onPress={onChooseFile}
+          />
+          <Text variant="caption" color="textMuted" align="center">
+            CSV, up to {MAX_FILE_SIZE_MB} MB. Start with your oldest file.
+          </Text>
+        </>
+      }
+    >
+      <View style={styles.introduction}>
+        <IconTile icon="download-outline" size="large" />
+        <Text role="heading" variant="title" align="center" style={styles.title}>
+          A year of trades in one step
+        </Text>
+        <Text color="textSecondary" align="center">
+          Lotbook pairs the buys and sells in your broker’s file, skips what you already have, and
+          shows you the result before saving.
+        </Text>
+      </View>
+      <BrokerGuide />
+      <Banner
+        icon="lock-closed-outline"
+        tone="neutral"
+        message="The file is read on this phone. Your name, client code and PAN are never stored."
+      />
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { alignItems: 'center', gap: SPACING.sm },
+  title: { marginTop: SPACING.sm },
+});
