@@ -30,3 +30,8 @@ export function getIpoStatus(ipo: Ipo, nowMs: number): IpoStatus {
 export function isBeforeClose(status: IpoStatus): boolean {
   return status === 'UPCOMING' || status === 'ONGOING';
 }
+
+/** True from the allotment date onwards. */
+export function hasAllotment(status: IpoStatus): boolean {
+  return status === 'ALLOTTED' || status === 'LISTED';
+}

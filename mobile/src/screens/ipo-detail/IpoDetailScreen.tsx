@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
 
 import { Screen } from '../../components/Screen';
-import { StackHeader } from '../../components/StackHeader';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useIpo } from '../../stores/storeHooks';
+import { IpoDetail } from './IpoDetail';
+import { MissingIpo } from './MissingIpo';
 
-export function IpoDetailScreen(): ReactNode {
+export function IpoDetailScreen({ route }: RootScreenProps<'IpoDetail'>): ReactNode {
+  const { ipoId } = route.params;
+  const ipo = useIpo(ipoId);
+  // A notification can change `ipoId` in place. The key resets the scroll position and calculator.
   return (
-    <Screen>
-      <StackHeader title="IPO" />
-    </Screen>
+    <Screen>{ipo ? <IpoDetail key={ipoId} ipo={ipo} /> : <MissingIpo ipoId={ipoId} />}</Screen>
   );
 }

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import type { ColorToken } from '../../../theme/colors';
+import { SPACING } from '../../../theme/metrics';
+
+interface BulletListProps {
+  title?: string;
+  items: readonly string[];
+  icon: IconName;
+  iconColor: ColorToken;
+}
+
+export function BulletList({ title, items, icon, iconColor }: BulletListProps): ReactNode {
+  if (items.length === 0) return null;
+  return (
+    <View style={styles.list}>
+      {title !== undefined && (
+        <Text role="heading" variant="bodyStrong">
+          {title}
+        </Text>
+      )}
+      {items.map((item, index) => (
+        <View key={index} style={styles.item}>
+          <View style={styles.bullet}>
+            <Icon name={icon} size={16} color={iconColor} />
+          </View>
+          <Text color="textSecondary" style={styles.text}>
+            {item}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.sm },
+  item: { flexDirection: 'row', gap: SPACING.sm },
+  bullet: { paddingTop: SPACING.xxs },
+  text: { flex: 1 },
+});

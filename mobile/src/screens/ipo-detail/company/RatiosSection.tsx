@@ -1,0 +1,45 @@
+import { formatCrore, formatNullable, formatNumber, formatPercent, type Ipo } from '@lotbook/core';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../../components/Card';
+import { Section } from '../../../components/Section';
+import { Stat, StatRow } from '../../../components/Stat';
+import { useIsNarrowScreen } from '../../../theme/useIsNarrowScreen';
+
+export function RatiosSection({ ratios }: Pick<Ipo, 'ratios'>): ReactNode {
+  const isNarrowScreen = useIsNarrowScreen();
+  if (Object.values(ratios).every((ratio) => ratio === null)) return null;
+
+  const { roe, debtEquity, peIssue, marketCapCr } = ratios;
+  const style = isNarrowScreen && styles.halfWidth;
+  return (
+    <Section title="Key ratios">
+      <Card>
+        <StatRow>
+          <Stat label="ROE" value={formatNullable(roe, formatPercent)} style={style} />
+          <Stat
+            label="Debt/equity"
+            value={formatNullable(debtEquity, (ratio) => formatNumber(ratio, { minDecimals: 2 }))}
+            style={style}
+          />
+          <Stat
+            label="P/E"
+            value={formatNullable(peIssue, (ratio) => formatNumber(ratio, { minDecimals: 1 }))}
+            style={style}
+          />
+          <Stat
+            label="Market cap"
+            value={formatNullable(marketCapCr, formatCrore)}
+            align={isNarrowScreen ? 'left' : 'right'}
+            style={style}
+          />
+        </StatRow>
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  halfWidth: { minWidth: '47%' },
+});

@@ -1,0 +1,18 @@
+import { useWindowDimensions } from 'react-native';
+
+import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '../../theme/typography';
+
+/** The advance of every Geist Mono character, as a fraction of the font size. */
+const CHARACTER_WIDTH_EM = 0.6;
+
+/** Returns the system text scale that `Text` applies. */
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.normal);
+}
+
+/** Returns the unscaled width of the longest of `figures`, which aligns a column across rows. */
+export function getFigureWidth(figures: readonly string[], variant: TextVariant): number {
+  const { fontSize = 0 } = TEXT_VARIANTS[variant];
+  const maxLength = Math.max(...figures.map((figure) => figure.length));
+  return Math.ceil(maxLength * fontSize * CHARACTER_WIDTH_EM);
+}
