@@ -37,6 +37,7 @@ for (const [state, name] of Object.entries(SAMPLE_NAMES)) {
 test('Detail calculator', async ({ page, launchApp }) => {
   await launchApp();
   await openIpoDetail(page, 'Nilgiri Cold Chain');
+  await page.getByRole('status').evaluate((element) => element.scrollIntoView({ block: 'center' }));
   const lotCounts = { 'below-minimum': '1', maximum: '9999', invalid: '0' };
   for (const [state, lotCount] of Object.entries(lotCounts)) {
     await page.getByRole('textbox', { name: 'Number of lots' }).fill(lotCount);

@@ -23,8 +23,12 @@ it('shows a dash for a year that lacks the metric', () => {
   expect(table.rows[0].cells).toEqual(['−0.04', '—']);
 });
 
-it('uses one decimal throughout once an amount reaches 1,000 crore', () => {
-  const table = buildTable([{ fy: 'FY26', revenueCr: 1553.38, patCr: -11.84 }]);
+it.each([
+  [553.38, ['553.38', '−11.84']],
+  [1553.38, ['1,553.4', '−11.8']],
+  [615594.2, ['6,15,594', '−12']],
+])('sets the decimals of every cell by a largest amount of %d', (revenueCr, expected) => {
+  const table = buildTable([{ fy: 'FY26', revenueCr, patCr: -11.84 }]);
 
-  expect(table.rows.flatMap(({ cells }) => cells)).toEqual(['1,553.4', '−11.8']);
+  expect(table.rows.flatMap(({ cells }) => cells)).toEqual(expected);
 });

@@ -5,11 +5,10 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { FeedRefreshControl } from '../../components/ipo/FeedRefreshControl';
 import { OfflineBanner } from '../../components/ipo/OfflineBanner';
-import { StarButton } from '../../components/ipo/StarButton';
-import { StackHeader } from '../../components/StackHeader';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
 import { useBottomInset } from '../../components/useBottomInset';
 import { useNowMs } from '../../stores/storeHooks';
+import { DetailHeader } from './DetailHeader';
 import { DetailSections } from './DetailSections';
 import { IpoSummary } from './summary/IpoSummary';
 import { SECTION_NAMES, useSectionScroll } from './useSectionScroll';
@@ -27,9 +26,7 @@ export function IpoDetail({ ipo }: { ipo: Ipo }): ReactNode {
 
   return (
     <>
-      <StackHeader title={isNameHidden ? ipo.name : null}>
-        <StarButton ipo={ipo} />
-      </StackHeader>
+      <DetailHeader ipo={ipo} hasTitle={isNameHidden} />
       <OfflineBanner />
       <KeyboardAwareScrollView
         ref={scrollViewRef}

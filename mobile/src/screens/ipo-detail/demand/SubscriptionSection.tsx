@@ -2,6 +2,7 @@ import {
   formatInstant,
   formatMultiple,
   formatNullable,
+  isBeforeClose,
   listCategorySubscriptions,
   listSubscriptionDays,
 } from '@lotbook/core';
@@ -27,7 +28,7 @@ function SubscriptionCard({ ipo, status }: DetailProps): ReactNode {
   const { total } = ipo.subscription;
 
   if (total === null && subscriptions.length === 0 && days.length === 0) {
-    const isAwaited = status === 'UPCOMING' || status === 'ONGOING';
+    const isAwaited = isBeforeClose(status);
     return (
       <NoticeCard
         icon="bar-chart-outline"

@@ -1,6 +1,7 @@
 import {
   calculateBid,
   formatPrice,
+  formatPriceBand,
   formatRupees,
   getMinLots,
   isFixedPrice,
@@ -11,16 +12,15 @@ import {
   type PriceBandEnd,
 } from '@lotbook/core';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
-import { Chip } from '../../../components/Chip';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import type { SelectionOption } from '../../../components/SelectionProps';
-import { SPACING } from '../../../theme/metrics';
+import { Text } from '../../../components/Text';
 import { useIsNarrowScreen } from '../../../theme/useIsNarrowScreen';
 import { BidResult } from './BidResult';
+import { LimitShortcuts } from './LimitShortcuts';
 import { LotCountField } from './LotCountField';
 
 interface BidCalculatorProps {
@@ -50,13 +50,17 @@ export function BidCalculator({ ipo, limits }: BidCalculatorProps): ReactNode {
 
   return (
     <Card>
-      {hasBand && (
+      {hasBand ? (
         <SegmentedControl
           label="Bid price"
           options={bandOptions}
           value={bandEnd}
           onChange={setBandEnd}
         />
+      ) : (
+        <Text variant="label" color="textSecondary" align="center">
+          {formatPriceBand(ipo)} per share
+        </Text>
       )}
       <LotCountField
         text={lotCountText}
@@ -65,15 +69,7 @@ export function BidCalculator({ ipo, limits }: BidCalculatorProps): ReactNode {
         onChangeText={setLotCountText}
       />
       <BidResult ipo={ipo} bid={bid} />
-      <View style={styles.shortcuts}>
-        {limits.map((limit) => (
-          <Chip
-            key={limit.label}
-            label={limit.label}
-            onPress={() => setLotCountText(String(limit.lotCount))}
-          />
-        ))}
-      </View>
+      <LimitShortcuts limits={limits} onSelect={(count) => setLotCountText(String(count))} />
       {bid?.category === null && (
         <Banner
           icon="alert-circle-outline"
@@ -91,14 +87,3 @@ export function BidCalculator({ ipo, limits }: BidCalculatorProps): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  shortcuts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACING.sm,
-    // The chips' touch targets are taller than the chips.
-    marginVertical: -SPACING.xs,
-  },
-});

@@ -18,6 +18,8 @@ export function LotsSections({ ipo, status }: DetailProps): ReactNode {
     cells: [formatNumber(lotCount), formatNumber(shareCount), formatRupees(amountPaise)],
   }));
   const hasTerms = limits.length > 0;
+  // From the allotment date the button is at the top of the page.
+  const hasLogTradeButton = !hasAllotment(status) && ipo.issueState !== 'WITHDRAWN';
 
   return (
     <>
@@ -36,8 +38,7 @@ export function LotsSections({ ipo, status }: DetailProps): ReactNode {
             hint="The category limits and the calculator appear once both are known."
           />
         )}
-        {/* From the allotment date this button is at the top of the page. */}
-        {!hasAllotment(status) && <LogTradeButton ipoId={ipo.id} />}
+        {hasLogTradeButton && <LogTradeButton ipoId={ipo.id} />}
       </Section>
     </>
   );

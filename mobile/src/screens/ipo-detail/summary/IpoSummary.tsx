@@ -21,6 +21,7 @@ import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { useNowMs } from '../../../stores/storeHooks';
 import { SCREEN_PADDING, SPACING } from '../../../theme/metrics';
+import { useIsNarrowScreen } from '../../../theme/useIsNarrowScreen';
 import type { DetailProps } from '../DetailProps';
 import { AllotmentActions } from './AllotmentActions';
 import { ListingGainPanel } from './ListingGainPanel';
@@ -35,12 +36,13 @@ function InlineStat({ label, value }: { label: string; value: string }): ReactNo
 
 /** The name, status and terms of the issue, above the section bar. */
 export const IpoSummary = memo(function IpoSummary({ ipo, status }: DetailProps): ReactNode {
+  const isNarrowScreen = useIsNarrowScreen();
   const countdown = getCountdown(ipo, getIndiaTime(useNowMs()));
   const listingGain = status === 'LISTED' ? getListingGain(ipo) : null;
   return (
     <View style={styles.summary}>
       <View style={styles.identity}>
-        <Monogram name={ipo.name} size="large" />
+        <Monogram name={ipo.name} size={isNarrowScreen ? 'regular' : 'large'} />
         <View style={styles.titles}>
           <Text role="heading" variant="title">
             {ipo.name}
@@ -69,7 +71,7 @@ export const IpoSummary = memo(function IpoSummary({ ipo, status }: DetailProps)
 });
 
 const styles = StyleSheet.create({
-  summary: { gap: SPACING.md, paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.xs },
+  summary: { gap: SPACING.md, paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.sm },
   identity: { flexDirection: 'row', gap: SPACING.md },
   titles: { flex: 1, gap: SPACING.xxs },
   attributes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
