@@ -1,5 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import {
   clickButton,
   failStorageWrites,
@@ -32,7 +32,7 @@ test('Trade editor with a stock', async ({ page, launchApp }) => {
     'Sell price': '431.20',
     Brokerage: '20',
   });
-  await captureScreen(page, 'trade-editor-filled', { isFullLength: true });
+  await captureScreen(page, 'trade-editor-filled');
 
   const restoreWrites = await failStorageWrites(page);
   await clickButton(page, 'Save');
@@ -66,8 +66,9 @@ test('Sell part', async ({ page, launchApp }) => {
   await openIpoTrade(page, 'Malwa Agro Foods');
   await clickButton(page, 'Save');
   await clickButton(page, 'Back');
+  await expect(page.getByRole('alert')).toBeHidden();
   await openPosition(page, 'Malwa Agro Foods');
-  await captureScreen(page, 'trade-editor-open-position', { isFullLength: true });
+  await captureScreen(page, 'trade-editor-open-position');
 
   await clickButton(page, 'Sell part');
   await captureScreen(page, 'sell-part-empty');
@@ -79,6 +80,17 @@ test('Sell part', async ({ page, launchApp }) => {
   await fillFields(page, { 'Quantity to sell': '3600' });
   await clickButton(page, 'Save sale');
   await captureScreen(page, 'sell-part-error');
+});
+
+test('Sell part before the listing date', async ({ page, launchApp }) => {
+  await launchApp();
+  await openIpoTrade(page, 'Nilgiri Cold Chain');
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Back');
+  await expect(page.getByRole('alert')).toBeHidden();
+  await openPosition(page, 'Nilgiri Cold Chain');
+  await clickButton(page, 'Sell part');
+  await captureScreen(page, 'sell-part-before-listing');
 });
 
 test('Charge settings', async ({ page, launchApp }) => {

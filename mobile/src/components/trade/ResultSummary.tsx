@@ -34,7 +34,7 @@ export function ResultSummary({ trade, result }: ResultSummaryProps): ReactNode 
         onPress={() => setIsSheetOpen(true)}
       >
         <StatRow>
-          <Stat label="Gross" value={gross} />
+          <Stat label="Gross" value={gross} style={styles.stat} />
           <View style={styles.charges}>
             <View style={styles.chargesLabel}>
               <Text variant="caption" color="primary">
@@ -44,7 +44,13 @@ export function ResultSummary({ trade, result }: ResultSummaryProps): ReactNode 
             </View>
             <Text variant="figure">{charges}</Text>
           </View>
-          <Stat label="Net P&L" value={net} color={getSignColor(result.netPaise)} align="right" />
+          <Stat
+            label="Net P&L"
+            value={net}
+            color={getSignColor(result.netPaise)}
+            align="right"
+            style={styles.stat}
+          />
         </StatRow>
       </Touchable>
       <ChargesSheet
@@ -58,6 +64,7 @@ export function ResultSummary({ trade, result }: ResultSummaryProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  charges: { gap: SPACING.xxs },
+  stat: { flexGrow: 1 },
+  charges: { flexGrow: 1, gap: SPACING.xxs },
   chargesLabel: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
 });

@@ -1,4 +1,4 @@
-import { applyChargeRates, formatNumber, type ChargeSettings } from '@lotbook/core';
+import { applyChargeRates, formatCount, type ChargeSettings } from '@lotbook/core';
 
 import { useServices } from '../../services/ServicesContext';
 import { useStores } from '../../stores/storeHooks';
@@ -13,7 +13,7 @@ export function useSaveChargeSettings(): (settings: ChargeSettings) => Promise<b
 
     const { tradesById, applyTradeBatch } = journal.getState();
     const savedTrades = applyChargeRates([...tradesById.values()], settings, clock.getNowMs());
-    const tradeCountText = `${formatNumber(savedTrades.length)} closed ${savedTrades.length === 1 ? 'trade' : 'trades'}`;
+    const tradeCountText = formatCount(savedTrades.length, 'closed trade');
     const shouldApplyRates =
       savedTrades.length > 0 &&
       (await dialogs.requestConfirmation({

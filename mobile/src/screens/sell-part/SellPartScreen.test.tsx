@@ -100,3 +100,11 @@ it('saves an edited position before selling from it', async () => {
 
   expect(screen.getByLabelText('Quantity to sell')).toHaveDisplayValue('3600');
 });
+
+it('is not offered once the editor has a sell price for the whole position', async () => {
+  await openPosition();
+
+  await enterText('Sell price', '130');
+
+  expect(screen.queryByRole('button', { name: 'Sell part' })).toBeNull();
+});

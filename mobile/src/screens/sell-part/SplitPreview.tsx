@@ -1,7 +1,7 @@
 import {
   calculateTradeResult,
   calculateValuePaise,
-  formatNumber,
+  formatCount,
   formatPnl,
   formatRupeesAndPaise,
   UNKNOWN_FIGURE,
@@ -33,7 +33,7 @@ function PartRow({ title, qty, markerStyle, children }: PartRowProps): ReactNode
       <View style={styles.titles}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="textMuted">
-          {formatNumber(qty)} {qty === 1 ? 'share' : 'shares'}
+          {formatCount(qty, 'share')}
         </Text>
       </View>
       {children}

@@ -25,9 +25,10 @@ interface IpoOptionsProps extends IpoPickerProps {
   query: string;
 }
 
-/** Returns `ipos` with those most likely to be a fresh allotment first. */
-function sortByAllotment(ipos: readonly Ipo[], nowMs: number): Ipo[] {
-  const { ALLOTTED, CLOSED, ONGOING, UPCOMING } = groupIpos(ipos, nowMs);
+/** Returns the active `ipos`, with those most likely to be a fresh allotment first. */
+function listRecentIpos(ipos: readonly Ipo[], nowMs: number): Ipo[] {
+  const activeIpos = ipos.filter(({ issueState }) => issueState === 'ACTIVE');
+  const { ALLOTTED, CLOSED, ONGOING, UPCOMING } = groupIpos(activeIpos, nowMs);
   return [...ALLOTTED, ...CLOSED, ...ONGOING, ...UPCOMING].map(({ ipo }) => ipo);
 }
 
@@ -38,7 +39,7 @@ function IpoOptions({ ipos, query, selectedIpoId, onSelect }: IpoOptionsProps): 
   const hasQuery = query.trim() !== '';
   const matches = hasQuery
     ? searchIpos(ipos, query).map(({ ipo }) => ipo)
-    : sortByAllotment(ipos, nowMs);
+    : listRecentIpos(ipos, nowMs);
   const sections = [
     { title: 'Watchlist', ipos: matches.filter(({ id }) => watchedIds.has(id)) },
     {

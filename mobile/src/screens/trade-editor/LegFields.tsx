@@ -15,10 +15,12 @@ interface LegFieldsProps {
   defaultSellDate: IsoDate;
 }
 
-function getSellHint({ side, tradeType }: TradeFormValues): string {
-  if (side === 'SHORT') return 'A short is sold first and bought back the same day.';
+function getSellHint({ kind, side, tradeType, buyDate, sellDate }: TradeFormValues): string {
+  if (side === 'SHORT') return 'Sold first, and bought back on the same day.';
   if (tradeType === 'INTRADAY') return 'Intraday is bought and sold on the same day.';
-  return 'Leave the sell side empty to keep the position open.';
+  if (kind === 'STOCK' && sellDate === buyDate)
+    return 'Sold the same day? Intraday has lower charges.';
+  return 'Leave the sell side empty for an open position.';
 }
 
 /** The price and date of the purchase and of the sale. */

@@ -70,6 +70,7 @@ export function PositionFields({ form, prefill }: PositionFieldsProps): ReactNod
         control={control}
         name="symbol"
         label="Symbol or name"
+        placeholder={isStock ? 'e.g. INFY' : 'Company name'}
         variant={isStock ? 'figure' : 'bodyMedium'}
         autoCapitalize={isStock ? 'characters' : 'words'}
         autoCorrect={false}

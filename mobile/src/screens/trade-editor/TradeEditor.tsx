@@ -7,7 +7,7 @@ import {
   type Trade,
   type TradeFormValues,
 } from '@lotbook/core';
-import { useMemo, type ReactNode } from 'react';
+import { useImperativeHandle, useMemo, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -30,6 +30,8 @@ interface TradeEditorProps {
   initialValues: TradeFormValues;
   /** Fills the sell date once a sell price is typed. */
   defaultSellDate: IsoDate;
+  /** Exposes the actions to the screen's header. */
+  actionsRef?: Ref<TradeActions>;
 }
 
 interface EditorFooterProps {
@@ -41,7 +43,9 @@ interface EditorFooterProps {
 function EditorFooter({ form, existingTrade, actions }: EditorFooterProps): ReactNode {
   const values = useFormValues(form.control);
   const settings = useChargeSettingsStore((state) => state.value);
-  const isOpenPosition = existingTrade !== null && !isClosedTrade(existingTrade);
+  // With a sell price typed, saving closes the trade and leaves nothing to split.
+  const isOpenPosition =
+    existingTrade !== null && !isClosedTrade(existingTrade) && values.sellPrice.trim() === '';
   return (
     <TradeFormFooter
       trade={parseTradeFigures(values, getEffectiveRates(existingTrade, settings))}
@@ -69,11 +73,13 @@ export function TradeEditor({
   existingTrade,
   initialValues,
   defaultSellDate,
+  actionsRef,
 }: TradeEditorProps): ReactNode {
   const today = useToday();
   const schema = useMemo(() => createTradeFormSchema(today), [today]);
   const form = useSchemaForm(schema, initialValues);
   const actions = useTradeActions(form, existingTrade);
+  useImperativeHandle(actionsRef, () => actions);
   return (
     <ScrollContent
       contentStyle={styles.content}
@@ -89,14 +95,6 @@ export function TradeEditor({
         placeholder="Why did you take this trade?"
         multiline
       />
-      {existingTrade !== null && (
-        <Button
-          label="Delete trade"
-          icon="trash-outline"
-          variant="destructive"
-          onPress={() => void actions.deleteTrade(existingTrade)}
-        />
-      )}
     </ScrollContent>
   );
 }

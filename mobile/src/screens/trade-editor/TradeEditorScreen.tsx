@@ -5,16 +5,18 @@ import {
   createLinkedTradeForm,
   type TradeFormValues,
 } from '@lotbook/core';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 
+import { IconButton } from '../../components/IconButton';
 import { JournalGuard } from '../../components/JournalGuard';
 import { Screen } from '../../components/Screen';
-import { TradeGuard } from '../../components/trade/TradeGuard';
 import { StackHeader } from '../../components/StackHeader';
+import { TradeGuard } from '../../components/trade/TradeGuard';
 import type { RootScreenProps, RootStackParamList } from '../../navigation/routes';
-import { useToday } from '../../stores/storeHooks';
+import { useJournalStore, useToday } from '../../stores/storeHooks';
 import { TradeEditor } from './TradeEditor';
 import { useLinkedIpo } from './useLinkedIpo';
+import type { TradeActions } from './useTradeActions';
 
 function NewTradeEditor({ ipoId, date }: RootStackParamList['TradeEditor']): ReactNode {
   const today = useToday();
@@ -39,12 +41,22 @@ function NewTradeEditor({ ipoId, date }: RootStackParamList['TradeEditor']): Rea
 export function TradeEditorScreen({ route }: RootScreenProps<'TradeEditor'>): ReactNode {
   const { tradeId } = route.params;
   const today = useToday();
+  const storedTrade = useJournalStore((state) =>
+    tradeId === undefined ? undefined : state.tradesById.get(tradeId),
+  );
+  const actionsRef = useRef<TradeActions>(null);
   return (
     <Screen>
-      <StackHeader
-        title={tradeId === undefined ? 'New trade' : 'Edit trade'}
-        dismissButton="close"
-      />
+      <StackHeader title={tradeId === undefined ? 'New trade' : 'Edit trade'} dismissButton="close">
+        {storedTrade !== undefined && (
+          <IconButton
+            icon="trash-outline"
+            label="Delete trade"
+            color="negative"
+            onPress={() => void actionsRef.current?.deleteTrade(storedTrade)}
+          />
+        )}
+      </StackHeader>
       <JournalGuard>
         {tradeId === undefined ? (
           <NewTradeEditor {...route.params} />
@@ -55,6 +67,7 @@ export function TradeEditorScreen({ route }: RootScreenProps<'TradeEditor'>): Re
                 existingTrade={trade}
                 initialValues={convertTradeToForm(trade)}
                 defaultSellDate={today}
+                actionsRef={actionsRef}
               />
             )}
           </TradeGuard>
