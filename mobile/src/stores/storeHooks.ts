@@ -1,6 +1,7 @@
 import { getIndiaDate, type Ipo, type IsoDate, type WatchItem } from '@lotbook/core';
 import { createContext, use } from 'react';
 import { useStore, type StoreApi } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 
 import type { Stores } from './createStores';
 
@@ -35,6 +36,11 @@ export const useWatchlistStore = createStoreHook((stores) => stores.watchlist);
 /** Re-renders once a minute. A record's timestamp comes from `services.clock` instead. */
 export function useNowMs(): number {
   return useClockStore((state) => state.nowMs);
+}
+
+/** Returns a value derived from the time, and re-renders only when it changes, compared shallowly. */
+export function useTimeSelector<Selection>(selector: (nowMs: number) => Selection): Selection {
+  return useClockStore(useShallow((state) => selector(state.nowMs)));
 }
 
 export function useToday(): IsoDate {

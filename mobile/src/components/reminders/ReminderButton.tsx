@@ -1,7 +1,7 @@
 import { listActiveReminders, type Ipo } from '@lotbook/core';
 import { useState, type ReactNode } from 'react';
 
-import { useNowMs, usePermissionStore, useWatchItem } from '../../stores/storeHooks';
+import { usePermissionStore, useTimeSelector, useWatchItem } from '../../stores/storeHooks';
 import { IconButton, type IconButtonVariant } from '../IconButton';
 import { ReminderSheet } from './ReminderSheet';
 import { useReminderBlocker } from './useReminderBlocker';
@@ -21,10 +21,11 @@ interface ReminderButtonProps {
 export function ReminderButton({ ipo, variant }: ReminderButtonProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const ensurePermission = usePermissionStore((state) => state.ensurePermission);
-  const nowMs = useNowMs();
   const watchItem = useWatchItem(ipo.id);
   const activeState = useReminderBlocker() === null ? 'set' : 'paused';
-  const reminderCount = watchItem ? listActiveReminders(watchItem, ipo, nowMs).length : 0;
+  const reminderCount = useTimeSelector((nowMs) =>
+    watchItem ? listActiveReminders(watchItem, ipo, nowMs).length : 0,
+  );
   const stateText = reminderCount === 0 ? '' : `, ${reminderCount} ${activeState}`;
 
   function openSheet(): void {

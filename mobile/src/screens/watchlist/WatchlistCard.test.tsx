@@ -2,9 +2,10 @@ import { buildIpo } from '@lotbook/core/test/buildIpo';
 import { buildWatchItem } from '@lotbook/core/test/buildWatchItem';
 import { screen } from '@testing-library/react-native';
 
-import { pressByRole, renderApp } from '../../../test/appDriver';
+import { pressByRole, renderApp, setIndiaTime } from '../../../test/appDriver';
 import { createTestServices } from '../../../test/createTestServices';
 import { seedWatchlist, setPermission } from '../../../test/notificationDriver';
+import * as headlineFigureModule from './HeadlineFigure';
 
 const LISTED = { closeDate: '2027-01-11', allotmentDate: null, listingDate: '2027-01-12' };
 
@@ -14,6 +15,7 @@ async function renderCard(overrides = {}, isGmpIncluded = true) {
   seedWatchlist(services, [buildWatchItem({ remindAllot: true })]);
   await renderApp(services);
   await pressByRole('tab', 'Watchlist');
+  return services;
 }
 
 it.each([
@@ -39,6 +41,25 @@ it.each([
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
   expect(screen.queryByText('GMP')).toBeNull();
+});
+
+it('updates the chip without a refresh', async () => {
+  const services = await renderCard();
+
+  await setIndiaTime(services, '2027-01-13 17:00');
+
+  expect(screen.getByText('Allotment tomorrow')).toBeOnTheScreen();
+});
+
+it('does not re-render an unchanged card on a minute tick', async () => {
+  // A card renders its figure whenever it renders itself.
+  const figureSpy = jest.spyOn(headlineFigureModule, 'HeadlineFigure');
+  const services = await renderCard();
+  figureSpy.mockClear();
+
+  await setIndiaTime(services, '2027-01-13 11:21');
+
+  expect(figureSpy).not.toHaveBeenCalled();
 });
 
 it('opens the prefilled trade editor in one tap', async () => {

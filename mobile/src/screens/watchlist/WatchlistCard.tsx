@@ -3,7 +3,7 @@ import {
   formatPriceBand,
   getCountdown,
   getIndiaTime,
-  getIpoStatusAt,
+  getIpoStatus,
   TO_BE_ANNOUNCED,
   type Ipo,
   type WatchItem,
@@ -18,7 +18,7 @@ import { ReminderButton } from '../../components/reminders/ReminderButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAppNavigation } from '../../navigation/routes';
-import { useNowMs } from '../../stores/storeHooks';
+import { useTimeSelector } from '../../stores/storeHooks';
 import { SPACING } from '../../theme/metrics';
 import { HeadlineFigure } from './HeadlineFigure';
 import { WatchlistCardFooter } from './WatchlistCardFooter';
@@ -33,8 +33,8 @@ interface WatchlistCardProps {
 
 export function WatchlistCard({ item, ipo, onRemove }: WatchlistCardProps): ReactNode {
   const navigation = useAppNavigation();
-  const now = getIndiaTime(useNowMs());
-  const status = getIpoStatusAt(ipo, now);
+  const status = useTimeSelector((nowMs) => getIpoStatus(ipo, nowMs));
+  const countdown = useTimeSelector((nowMs) => getCountdown(ipo, getIndiaTime(nowMs)));
   const priceBand = formatPriceBand(ipo);
 
   // The other buttons are siblings of the card's, because screen readers skip a nested control.
@@ -65,7 +65,7 @@ export function WatchlistCard({ item, ipo, onRemove }: WatchlistCardProps): Reac
           </View>
         </View>
         <View style={styles.stage}>
-          <StageBadge ipo={ipo} status={status} countdown={getCountdown(ipo, now)} />
+          <StageBadge ipo={ipo} status={status} countdown={countdown} />
           <HeadlineFigure ipo={ipo} status={status} />
         </View>
       </Touchable>

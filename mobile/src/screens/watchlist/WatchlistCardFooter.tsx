@@ -7,7 +7,7 @@ import { useReminderBlocker } from '../../components/reminders/useReminderBlocke
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAppNavigation } from '../../navigation/routes';
-import { useNowMs, useToday } from '../../stores/storeHooks';
+import { useTimeSelector, useToday } from '../../stores/storeHooks';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/themeHooks';
 
@@ -16,17 +16,23 @@ export function WatchlistCardFooter({ item, ipo }: { item: WatchItem; ipo: Ipo }
   const styles = useStyles();
   const navigation = useAppNavigation();
   const today = useToday();
-  const reminders = listActiveReminders(item, ipo, useNowMs());
-  const isPaused = useReminderBlocker() !== null && reminders.length > 0;
+  const { hasReminders, nextReminderText } = useTimeSelector((nowMs) => {
+    const timings = listActiveReminders(item, ipo, nowMs);
+    return {
+      hasReminders: timings.length > 0,
+      nextReminderText: formatNextReminder(timings, today),
+    };
+  });
+  const isPaused = useReminderBlocker() !== null && hasReminders;
 
   return (
     <View style={styles.footer}>
       <Text
         variant="caption"
-        color={reminders.length > 0 ? 'textSecondary' : 'textMuted'}
+        color={hasReminders ? 'textSecondary' : 'textMuted'}
         style={styles.nextReminder}
       >
-        {isPaused ? 'Reminders paused' : formatNextReminder(reminders, today)}
+        {isPaused ? 'Reminders paused' : nextReminderText}
       </Text>
       <Touchable
         aria-label={`Log trade for ${ipo.name}`}

@@ -8,14 +8,14 @@ import { useReminderBlocker } from '../../components/reminders/useReminderBlocke
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { TabHeader } from '../../components/TabHeader';
-import { useFeedStore, useNowMs, useWatchlistStore } from '../../stores/storeHooks';
+import { useFeedStore, useTimeSelector, useWatchlistStore } from '../../stores/storeHooks';
 import { EmptyWatchlist } from './EmptyWatchlist';
 import { WatchlistRows } from './WatchlistRows';
 
 export function WatchlistScreen(): ReactNode {
   const { value: items, loadStatus, isCorrupt, loadValue } = useWatchlistStore((state) => state);
   const iposById = useFeedStore((state) => state.iposById);
-  const reminderCount = countActiveReminders(items, iposById, useNowMs());
+  const reminderCount = useTimeSelector((nowMs) => countActiveReminders(items, iposById, nowMs));
   const blocker = useReminderBlocker();
 
   function getSubtitle(): string {

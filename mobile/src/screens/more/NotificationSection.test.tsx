@@ -1,0 +1,60 @@
+import { buildWatchItem } from '@lotbook/core/test/buildWatchItem';
+import { screen } from '@testing-library/react-native';
+
+import { pressByRole, relaunchApp, renderApp } from '../../../test/appDriver';
+import { createTestServices } from '../../../test/createTestServices';
+import { seedWatchlist, setPermission } from '../../../test/notificationDriver';
+import { setSwitch } from '../../../test/setSwitch';
+
+async function openMore(services = createTestServices()) {
+  await renderApp(services);
+  await pressByRole('tab', 'More');
+  return services;
+}
+
+it('starts with watchlist alerts on and new IPO alerts off', async () => {
+  await openMore();
+
+  expect(screen.getByRole('switch', { name: 'Watchlist alerts' })).toBeChecked();
+  expect(screen.getByRole('switch', { name: 'New IPO alerts' })).not.toBeChecked();
+});
+
+it('keeps new IPO alerts on after a relaunch', async () => {
+  const services = await openMore();
+  await setSwitch('New IPO alerts', true);
+
+  await relaunchApp(services);
+  await pressByRole('tab', 'More');
+
+  expect(screen.getByRole('switch', { name: 'New IPO alerts' })).toBeChecked();
+});
+
+it('leaves a switch off and links to the settings when permission is refused', async () => {
+  const services = await openMore();
+  services.notifier.system.setState({ promptAnswer: 'denied' });
+
+  await setSwitch('New IPO alerts', true);
+
+  expect(screen.getByRole('switch', { name: 'New IPO alerts' })).not.toBeChecked();
+  expect(screen.getByRole('link', { name: 'Open settings' })).toBeOnTheScreen();
+});
+
+it('offers the permission prompt once a starred issue could raise an alert', async () => {
+  const services = createTestServices();
+  seedWatchlist(services, [buildWatchItem()]);
+
+  await openMore(services);
+
+  expect(screen.getByRole('button', { name: 'Allow' })).toBeOnTheScreen();
+});
+
+it('cancels the reminders when watchlist alerts are switched off', async () => {
+  const services = createTestServices();
+  setPermission(services, 'granted');
+  seedWatchlist(services, [buildWatchItem({ remindAllot: true })]);
+  await openMore(services);
+
+  await setSwitch('Watchlist alerts', false);
+
+  expect(await services.notifier.listScheduledIds()).toEqual([]);
+});
