@@ -42,6 +42,14 @@ describeWithDatabase('the feed command', ({ database, databaseUrl }) => {
     expect(JSON.parse(stdout)).toEqual({ ipos: [ipo] });
   });
 
+  it('exits quietly when the reader closes the pipe early', async () => {
+    const command = startCommand('export');
+
+    command.child.stdout.destroy();
+
+    expect(await command.result).toMatchObject({ exitCode: 0, stderr: '' });
+  });
+
   it.each([
     ['2027-01-11T11:00', 0],
     ['2027-01-11T12:00', 1],

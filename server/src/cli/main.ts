@@ -84,6 +84,11 @@ program
   .argument('<id>', "the issue's ID")
   .action((ipoId: string) => runCommand((database) => removeIpo(database, ipoId)));
 
+// A reader such as `head` closes the pipe once it has read enough.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 program.parseAsync().catch((error: unknown) => {
   console.error(describeError(error));
   process.exitCode = 1;
