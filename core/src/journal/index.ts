@@ -8,6 +8,7 @@ export * from './dayNoteSchema';
 export * from './ipoPrefill';
 export * from './journalRange';
 export * from './numericField';
+export * from './omitPaidDpCharge';
 export * from './rangeSummary';
 export * from './saleForm';
 export * from './sellPart';

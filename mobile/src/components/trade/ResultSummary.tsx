@@ -5,15 +5,12 @@ import {
   type TradeResult,
 } from '@lotbook/core';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { getSignColor } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
-import { Icon } from '../Icon';
-import { Stat, StatRow } from '../Stat';
-import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { ChargesSheet } from './ChargesSheet';
+import { ResultStats } from './ResultStats';
 
 interface ResultSummaryProps {
   trade: TradeFigures;
@@ -33,25 +30,7 @@ export function ResultSummary({ trade, result }: ResultSummaryProps): ReactNode 
         hitSlop={SPACING.sm}
         onPress={() => setIsSheetOpen(true)}
       >
-        <StatRow>
-          <Stat label="Gross" value={gross} style={styles.stat} />
-          <View style={styles.charges}>
-            <View style={styles.chargesLabel}>
-              <Text variant="caption" color="primary">
-                Est. charges
-              </Text>
-              <Icon name="chevron-forward" size={12} color="primary" />
-            </View>
-            <Text variant="figure">{charges}</Text>
-          </View>
-          <Stat
-            label="Net P&L"
-            value={net}
-            color={getSignColor(result.netPaise)}
-            align="right"
-            style={styles.stat}
-          />
-        </StatRow>
+        <ResultStats result={result} />
       </Touchable>
       <ChargesSheet
         trade={trade}
@@ -62,9 +41,3 @@ export function ResultSummary({ trade, result }: ResultSummaryProps): ReactNode 
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  stat: { flexGrow: 1 },
-  charges: { flexGrow: 1, gap: SPACING.xxs },
-  chargesLabel: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
-});

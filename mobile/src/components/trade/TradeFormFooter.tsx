@@ -14,7 +14,8 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { getSignColor } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
 import { Badge } from '../Badge';
-import { Stat, StatRow } from '../Stat';
+import { Stat } from '../Stat';
+import { ResultStats } from './ResultStats';
 import { ResultSummary } from './ResultSummary';
 
 interface OutcomeProps {
@@ -39,15 +40,7 @@ function HeadlineStat({ trade, result }: OutcomeProps): ReactNode {
 }
 
 function Outcome({ trade, result }: OutcomeProps): ReactNode {
-  if (trade === null) {
-    return (
-      <StatRow>
-        <Stat label="Gross" value={UNKNOWN_FIGURE} color="textMuted" />
-        <Stat label="Est. charges" value={UNKNOWN_FIGURE} color="textMuted" />
-        <Stat label="Net P&L" value={UNKNOWN_FIGURE} color="textMuted" align="right" />
-      </StatRow>
-    );
-  }
+  if (trade === null) return <ResultStats result={null} />;
   if (result !== null) return <ResultSummary trade={trade} result={result} />;
   return (
     <View style={styles.row}>

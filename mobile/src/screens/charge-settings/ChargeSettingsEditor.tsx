@@ -4,20 +4,18 @@ import {
   DEFAULT_CHARGE_SETTINGS,
 } from '@lotbook/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { FieldRow } from '../../components/form/FieldRow';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
-import { FormTextField } from '../../components/FormTextField';
+import { RowGroup } from '../../components/RowGroup';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useFormExit } from '../../navigation/useFormExit';
 import { useChargeSettingsStore } from '../../stores/storeHooks';
-import { SPACING } from '../../theme/metrics';
 import { ExampleCharges } from './ExampleCharges';
+import { SettingRow } from './SettingRow';
 import { SETTING_SECTIONS } from './settingSections';
 import { useSaveChargeSettings } from './useSaveChargeSettings';
 
@@ -44,24 +42,16 @@ export function ChargeSettingsEditor(): ReactNode {
         />
       )}
       <ExampleCharges control={form.control} />
-      {SETTING_SECTIONS.map(({ title, description, rows }) => (
+      {SETTING_SECTIONS.map(({ title, fields, footnote }) => (
         <Section key={title} title={title}>
-          <View style={styles.rows}>
-            <Text color="textSecondary">{description}</Text>
-            {rows.map((fields) => (
-              <FieldRow key={fields[0].name}>
-                {fields.map((field) => (
-                  <FormTextField
-                    key={field.name}
-                    control={form.control}
-                    inputMode="decimal"
-                    selectTextOnFocus
-                    {...field}
-                  />
-                ))}
-              </FieldRow>
+          <RowGroup>
+            {fields.map((field) => (
+              <SettingRow key={field.name} control={form.control} {...field} />
             ))}
-          </View>
+          </RowGroup>
+          <Text variant="caption" color="textMuted">
+            {footnote}
+          </Text>
         </Section>
       ))}
       <Button
@@ -73,7 +63,3 @@ export function ChargeSettingsEditor(): ReactNode {
     </ScrollContent>
   );
 }
-
-const styles = StyleSheet.create({
-  rows: { gap: SPACING.lg },
-});

@@ -165,6 +165,19 @@ describe('the broker’s fees', () => {
     expect(screen.getByLabelText('Brokerage')).toHaveDisplayValue('23.50');
   });
 
+  it('omit the DP charge for a symbol that was already sold that day', async () => {
+    await openNewTrade();
+
+    await fillFields({
+      'Symbol or name': 'TATAPOWER',
+      Quantity: '10',
+      'Buy price': '100',
+      'Sell price': '110',
+    });
+
+    expect(screen.getByLabelText('Brokerage')).toHaveDisplayValue('10.50');
+  });
+
   it('never replace a typed brokerage', async () => {
     await openNewTrade();
 

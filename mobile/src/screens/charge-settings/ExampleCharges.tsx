@@ -11,6 +11,7 @@ import {
 } from '@lotbook/core';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { useFormValues } from '../../components/form/useFormValues';
@@ -32,13 +33,21 @@ export function ExampleCharges({ control }: ExampleChargesProps): ReactNode {
 
   return (
     <Card>
-      <Text variant="bodyMedium">
-        Estimated cost to buy and sell {formatPrice(EXAMPLE_LEG_RUPEES)}
+      <Text variant="label" color="textSecondary">
+        Est. charges to buy and sell {formatPrice(EXAMPLE_LEG_RUPEES)}
       </Text>
       <StatRow>
-        <Stat label="Delivery" value={formatCharges('SWING')} />
-        <Stat label="Intraday" value={formatCharges('INTRADAY')} align="right" />
+        <Card variant="inset" style={styles.tile}>
+          <Stat label="Delivery" value={formatCharges('SWING')} />
+        </Card>
+        <Card variant="inset" style={styles.tile}>
+          <Stat label="Intraday" value={formatCharges('INTRADAY')} />
+        </Card>
       </StatRow>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, minWidth: '45%' },
+});

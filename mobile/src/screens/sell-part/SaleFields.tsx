@@ -16,7 +16,8 @@ import { FormRupeeField } from '../../components/form/FormRupeeField';
 import { useFormValues } from '../../components/form/useFormValues';
 import { useSuggestedValue } from '../../components/form/useSuggestedValue';
 import { FormTextField } from '../../components/FormTextField';
-import { useChargeSettingsStore, useToday } from '../../stores/storeHooks';
+import { useBrokerFees } from '../../components/trade/useBrokerFees';
+import { useToday } from '../../stores/storeHooks';
 import { SPACING } from '../../theme/metrics';
 
 interface SaleFieldsProps {
@@ -27,12 +28,12 @@ interface SaleFieldsProps {
 export function SaleFields({ form, position }: SaleFieldsProps): ReactNode {
   const { control, setValue, setFocus } = form;
   const today = useToday();
-  const settings = useChargeSettingsStore((state) => state.value);
   const values = useFormValues(control);
+  const fees = useBrokerFees({ symbol: position.symbol, sellDate: values.sellDate });
   const brokerage = useSuggestedValue(
     setValue,
     'brokerage',
-    suggestSaleBrokerage(position, values, settings),
+    suggestSaleBrokerage(position, values, fees),
   );
   const portionOptions = listSalePortions(position.qty).map(({ percent, qtyText }) => ({
     value: qtyText,

@@ -5,7 +5,7 @@ import { FieldRow } from '../../components/form/FieldRow';
 import { FormRupeeField } from '../../components/form/FormRupeeField';
 import { useFormValues } from '../../components/form/useFormValues';
 import { useSuggestedValue } from '../../components/form/useSuggestedValue';
-import { useChargeSettingsStore } from '../../stores/storeHooks';
+import { useBrokerFees } from '../../components/trade/useBrokerFees';
 import type { TradeForm } from './TradeForm';
 
 interface ChargeFieldsProps {
@@ -15,8 +15,10 @@ interface ChargeFieldsProps {
 
 export function ChargeFields({ form, existingTrade }: ChargeFieldsProps): ReactNode {
   const { control, setValue } = form;
-  const settings = useChargeSettingsStore((state) => state.value);
-  const suggestion = suggestBrokerage(useFormValues(control), existingTrade, settings);
+  const values = useFormValues(control);
+  const { symbol, sellDate } = values;
+  const fees = useBrokerFees({ symbol, sellDate, tradeId: existingTrade?.id });
+  const suggestion = suggestBrokerage(values, existingTrade, fees);
   const brokerage = useSuggestedValue(setValue, 'brokerage', suggestion);
   const isFromBrokerFees =
     brokerage.isSuggesting && suggestion !== form.formState.defaultValues?.brokerage;

@@ -1,0 +1,48 @@
+import { formatNullable, formatPnl, formatRupeesAndPaise, type TradeResult } from '@lotbook/core';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getSignColor } from '../../theme/colors';
+import { SPACING } from '../../theme/metrics';
+import { Icon } from '../Icon';
+import { Stat, StatRow } from '../Stat';
+import { Text } from '../Text';
+
+/** Gross, charges and net in one row, with placeholders while `result` is null. */
+export function ResultStats({ result }: { result: TradeResult | null }): ReactNode {
+  const figureColor = result === null ? 'textMuted' : 'textPrimary';
+  return (
+    <StatRow>
+      <Stat
+        label="Gross"
+        value={formatNullable(result?.grossPaise ?? null, formatPnl)}
+        color={figureColor}
+        style={styles.stat}
+      />
+      <View style={styles.charges}>
+        <View style={styles.chargesLabel}>
+          <Text variant="caption" color={result === null ? 'textMuted' : 'primary'}>
+            Est. charges
+          </Text>
+          {result !== null && <Icon name="chevron-forward" size={12} color="primary" />}
+        </View>
+        <Text variant="figure" color={figureColor}>
+          {formatNullable(result?.chargesPaise ?? null, formatRupeesAndPaise)}
+        </Text>
+      </View>
+      <Stat
+        label="Net P&L"
+        value={formatNullable(result?.netPaise ?? null, formatPnl)}
+        color={result === null ? figureColor : getSignColor(result.netPaise)}
+        align="right"
+        style={styles.stat}
+      />
+    </StatRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  stat: { flexGrow: 1 },
+  charges: { alignItems: 'center', gap: SPACING.xxs },
+  chargesLabel: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
+});
