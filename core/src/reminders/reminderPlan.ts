@@ -26,7 +26,7 @@ export interface ReminderSources {
   prefs: Prefs;
 }
 
-export interface ReminderPlan {
+interface ReminderPlan {
   /** The reminders that must be pending, soonest first. */
   reminders: Reminder[];
   /** The reminders that must be neither scheduled nor cancelled. */

@@ -9,7 +9,7 @@ import {
   listDeliveredTitles,
   setPermission,
 } from '../../../test/notificationDriver';
-import { setSwitch } from '../../../test/setSwitch';
+import { getSwitchState, setSwitch } from '../../../test/switchDriver';
 import { encodeValue } from '../../storage/envelope';
 
 function createServices(systemState = {}, ipo = buildIpo()) {
@@ -27,13 +27,9 @@ async function starAndOpenSheet(services = createServices()) {
   return services;
 }
 
-function getSwitch(name) {
-  return screen.getByRole('switch', { name });
-}
-
-/** `toBeDisabled` does not read the props of either platform's native switch. */
 function listDisabledStates() {
-  return screen.getAllByRole('switch').map(({ props }) => props.disabled ?? !props.enabled);
+  const labels = ['Opening', 'Closing', 'Allotment', 'Listing eve'];
+  return labels.map((label) => getSwitchState(label).isDisabled);
 }
 
 it('acceptance check 5: an Opening reminder appears at 09:00 IST on the open day', async () => {
@@ -81,7 +77,7 @@ it('enables a reminder whose date is TBA', async () => {
 
   await setSwitch('Listing eve', true);
 
-  expect(getSwitch('Listing eve')).toBeChecked();
+  expect(getSwitchState('Listing eve').isOn).toBe(true);
 });
 
 it('leaves the switch off when the write fails', async () => {
@@ -90,7 +86,7 @@ it('leaves the switch off when the write fails', async () => {
 
   await setSwitch('Opening', true);
 
-  expect(getSwitch('Opening')).not.toBeChecked();
+  expect(getSwitchState('Opening').isOn).toBe(false);
 });
 
 it('asks a fresh Android install, which reports denied with canAskAgain', async () => {

@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { pressByRole, relaunchApp, renderApp } from '../../../test/appDriver';
 import { createTestServices } from '../../../test/createTestServices';
 import { seedWatchlist, setPermission } from '../../../test/notificationDriver';
-import { setSwitch } from '../../../test/setSwitch';
+import { getSwitchState, setSwitch } from '../../../test/switchDriver';
 
 async function openMore(services = createTestServices()) {
   await renderApp(services);
@@ -15,8 +15,8 @@ async function openMore(services = createTestServices()) {
 it('starts with watchlist alerts on and new IPO alerts off', async () => {
   await openMore();
 
-  expect(screen.getByRole('switch', { name: 'Watchlist alerts' })).toBeChecked();
-  expect(screen.getByRole('switch', { name: 'New IPO alerts' })).not.toBeChecked();
+  expect(getSwitchState('Watchlist alerts').isOn).toBe(true);
+  expect(getSwitchState('New IPO alerts').isOn).toBe(false);
 });
 
 it('keeps new IPO alerts on after a relaunch', async () => {
@@ -26,7 +26,7 @@ it('keeps new IPO alerts on after a relaunch', async () => {
   await relaunchApp(services);
   await pressByRole('tab', 'More');
 
-  expect(screen.getByRole('switch', { name: 'New IPO alerts' })).toBeChecked();
+  expect(getSwitchState('New IPO alerts').isOn).toBe(true);
 });
 
 it('leaves a switch off and links to the settings when permission is refused', async () => {
@@ -35,7 +35,7 @@ it('leaves a switch off and links to the settings when permission is refused', a
 
   await setSwitch('New IPO alerts', true);
 
-  expect(screen.getByRole('switch', { name: 'New IPO alerts' })).not.toBeChecked();
+  expect(getSwitchState('New IPO alerts').isOn).toBe(false);
   expect(screen.getByRole('link', { name: 'Open settings' })).toBeOnTheScreen();
 });
 
