@@ -9,12 +9,21 @@ import { pressCalendarDate } from '../support/pickDate';
 
 const CHARGES = { brokerage: 20, taxOverride: 5 };
 const THREE_TRADES = [
-  buildTrade({ id: 'a', symbol: 'SBIN', buyDate: '2026-03-30', sellDate: '2026-04-01', ...CHARGES }),
+  buildTrade({
+    id: 'a',
+    symbol: 'SBIN',
+    buyDate: '2026-03-30',
+    sellDate: '2026-04-01',
+    ...CHARGES,
+  }),
   buildOpenTrade({ id: 'b', symbol: 'INFY' }),
   buildTrade({ id: 'c', sellPrice: 90, ...CHARGES }),
 ];
 
-test('acceptance check 10: exporting 3 trades gives a header row and 3 data rows', async ({ page, launchApp }) => {
+test('acceptance check 10: exporting 3 trades gives a header row and 3 data rows', async ({
+  page,
+  launchApp,
+}) => {
   await openJournal({ page, launchApp }, THREE_TRADES);
   await page.getByRole('button', { name: 'Export' }).click();
 
@@ -69,7 +78,10 @@ test('a day note typed just before going back survives a relaunch', async ({ pag
   await expect(page.getByText('No setup, stayed out.')).toBeVisible();
 });
 
-test('the search field stays focused and near the top while the results shrink', async ({ page, launchApp }) => {
+test('the search field stays focused and near the top while the results shrink', async ({
+  page,
+  launchApp,
+}) => {
   await openJournal({ page, launchApp });
   const searchField = page.getByRole('searchbox');
 
@@ -82,10 +94,18 @@ test('the search field stays focused and near the top while the results shrink',
   await expect.poll(async () => (await searchField.boundingBox()).y).toBeLessThan(200);
 });
 
-test('15,000 trades scroll to the oldest with at most 40 rows mounted', async ({ page, launchApp }) => {
+test('15,000 trades scroll to the oldest with at most 40 rows mounted', async ({
+  page,
+  launchApp,
+}) => {
   const trades = Array.from({ length: 15_000 }, (_, index) => {
     const date = addDaysToDate('2027-01-13', -Math.floor(index / 10));
-    return buildTrade({ id: `trade-${index}`, symbol: `STOCK${index}`, buyDate: date, sellDate: date });
+    return buildTrade({
+      id: `trade-${index}`,
+      symbol: `STOCK${index}`,
+      buyDate: date,
+      sellDate: date,
+    });
   });
   await openJournal({ page, launchApp }, trades);
   await page.getByRole('radio', { name: 'Custom' }).click();

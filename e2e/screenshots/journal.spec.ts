@@ -7,13 +7,25 @@ import { openJournal } from '../support/openJournal';
 const LONG_SYMBOL = 'Dakshin Bharat Integrated Ports and Infrastructure Holdings';
 const EXTREME_TRADES = [
   buildTrade({ id: 'gain', kind: 'IPO', symbol: LONG_SYMBOL, qty: 1_000_000, sellPrice: 987.65 }),
-  buildTrade({ id: 'loss', symbol: 'W'.repeat(60), qty: 900, buyPrice: 999_999.95, sellPrice: 895_000.05, sellDate: '2027-01-12', note: 'Stop loss hit.' }),
+  buildTrade({
+    id: 'loss',
+    symbol: 'W'.repeat(60),
+    qty: 900,
+    buyPrice: 999_999.95,
+    sellPrice: 895_000.05,
+    sellDate: '2027-01-12',
+    note: 'Stop loss hit.',
+  }),
   buildTradeWithNet(0, { id: 'flat', sellDate: '2027-01-11' }),
   buildOpenTrade({ id: 'open', symbol: LONG_SYMBOL, qty: 10_000_000, buyDate: '2027-01-13' }),
   buildTrade({ id: 'corrupt', qty: 0 }),
 ];
 const LOSING_TRADES = [-420, -1300, -75].map((netRupees, index) =>
-  buildTradeWithNet(netRupees, { id: `loss-${index}`, buyDate: '2027-01-01', sellDate: `2027-01-0${4 + 2 * index}` }),
+  buildTradeWithNet(netRupees, {
+    id: `loss-${index}`,
+    buyDate: '2027-01-01',
+    sellDate: `2027-01-0${4 + 2 * index}`,
+  }),
 );
 
 function pressByRole(page, role, name) {
@@ -41,9 +53,11 @@ test('Journal ranges', async ({ page, launchApp }) => {
 test('Journal range sheet', async ({ page, launchApp }) => {
   await openJournal({ page, launchApp });
   await pressByRole(page, 'radio', 'Custom');
+  await captureScreen(page, 'journal-range-sheet');
+
   await page.getByRole('dialog').getByLabel('Tue, 5 Jan 2027').click();
   await page.getByRole('dialog').getByLabel('Tue, 12 Jan 2027').click();
-  await captureScreen(page, 'journal-range-sheet');
+  await captureScreen(page, 'journal-range-picked');
 
   await pressByRole(page, 'button', 'choose month and year');
   await captureScreen(page, 'journal-month-jump');
@@ -52,6 +66,8 @@ test('Journal range sheet', async ({ page, launchApp }) => {
 test('Journal lists', async ({ page, launchApp }) => {
   await openJournal({ page, launchApp });
   await page.getByRole('searchbox').click();
+  await captureScreen(page, 'journal-closed-trades');
+
   await pressByRole(page, 'tab', 'Open positions');
   await captureScreen(page, 'journal-open-positions');
 

@@ -64,3 +64,9 @@ it('equals a rebuilt index after any sequence of saves and deletes', () => {
 
   fc.assert(property, { seed: 1 });
 });
+
+it('returns the same index when no trade changes', () => {
+  const index = buildDayIndex([buildTrade()]);
+
+  expect(applyTradeChanges(index, { savedTrades: [], deletedTradeIds: [] })).toBe(index);
+});

@@ -1,6 +1,6 @@
 import { buildOpenTrade, buildTrade } from '../../test/buildTrade';
 import { buildDayIndex, EMPTY_DAY_INDEX } from './dayIndex';
-import { formatFinancialYear, getPresetRange } from './journalRange';
+import { formatFinancialYear, formatRangeName, getPresetRange } from './journalRange';
 
 it.each([
   ['TODAY', '2027-01-13', '2027-01-13', '2027-01-13'],
@@ -27,4 +27,14 @@ it('ALL_TIME spans the first sale and an allotment that lists after today', () =
 
 it('puts 1 April 2026 in FY 2026-27', () => {
   expect(formatFinancialYear('2026-04-01')).toBe('FY 2026-27');
+});
+
+it.each([
+  ['2027-01-13', '2027-01-13', 'Today'],
+  ['2027-01-01', '2027-01-31', 'January'],
+  ['2026-01-01', '2026-01-31', 'January 2026'],
+  ['2025-04-01', '2026-03-31', 'FY 2025-26'],
+  ['2027-01-11', '2027-01-17', '11–17 Jan'],
+])('names the range from %s to %s "%s"', (startDate, endDate, expected) => {
+  expect(formatRangeName({ startDate, endDate }, '2027-01-13')).toBe(expected);
 });

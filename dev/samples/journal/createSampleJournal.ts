@@ -46,9 +46,9 @@ function createHistorySeeds(): TradeSeed[] {
   });
 }
 
-function getTradeType({ buy, sell }: TradeSeed): TradeType {
+function getTradeType({ kind, buy, sell }: TradeSeed): TradeType {
   if (sell === undefined || buy[0] - sell[0] > MAX_SWING_AGE) return 'POSITIONAL';
-  return buy[0] === sell[0] ? 'INTRADAY' : 'SWING';
+  return kind !== 'IPO' && buy[0] === sell[0] ? 'INTRADAY' : 'SWING';
 }
 
 function getTimestamp(date: IsoDate): string {

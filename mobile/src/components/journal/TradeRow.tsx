@@ -17,6 +17,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
 import { getSignColor, type ColorToken } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
+import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -37,8 +38,8 @@ function formatRowPrice(rupees: number): string {
   return formatPrice(rupees, { minDecimals: 2, maxDecimals: 2 });
 }
 
-function getCategoryLabel({ kind, side, tradeType }: Trade): string {
-  if (kind === 'IPO') return TRADE_KIND_LABELS.IPO;
+function getCategoryLabel({ kind, side, tradeType }: Trade, isAbbreviated: boolean): string {
+  if (kind === 'IPO') return isAbbreviated ? 'IPO' : TRADE_KIND_LABELS.IPO;
   return side === 'SHORT' ? TRADE_SIDE_LABELS.SHORT : TRADE_TYPE_LABELS[tradeType];
 }
 
@@ -63,8 +64,9 @@ function getFigures(trade: Trade): TradeFigures {
 
 export function TradeRow({ trade, detail }: TradeRowProps): ReactNode {
   const navigation = useAppNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const { amountText, amountColor, pricesText } = getFigures(trade);
-  const description = `${getCategoryLabel(trade)} · ${detail}`;
+  const description = `${getCategoryLabel(trade, isNarrowScreen)} · ${detail}`;
 
   return (
     <Touchable
@@ -87,7 +89,7 @@ export function TradeRow({ trade, detail }: TradeRowProps): ReactNode {
         <Text variant="caption" color="textMuted">
           {description}
         </Text>
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" style={styles.prices}>
           {pricesText}
         </Text>
       </View>
@@ -100,5 +102,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', justifyContent: 'space-between', columnGap: SPACING.sm },
   details: { flexWrap: 'wrap' },
   title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  symbol: { flexShrink: 1 },
+  symbol: { flexShrink: 1, minWidth: 0 },
+  prices: { marginLeft: 'auto' },
 });

@@ -10,16 +10,10 @@ import {
   type IsoDate,
 } from '@lotbook/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { LineChart } from '../../components/charts/LineChart';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
 import { getSignColor } from '../../theme/colors';
-import { SPACING } from '../../theme/metrics';
 
-/** The height of `LineChart`, so that the grid below stays still when a month has no trades. */
-const PLACEHOLDER_HEIGHT = 154;
 /** A longer series labels its axis with months instead of days. */
 const MAX_DAY_LABEL_SPAN = 180;
 
@@ -27,6 +21,7 @@ interface CumulativeChartProps {
   series: readonly CumulativePoint[];
   selectedDate: IsoDate | null;
   onSelectDate: (date: IsoDate | null) => void;
+  emptyState: ReactNode;
 }
 
 function describePoint(point: CumulativePoint | undefined): string {
@@ -40,19 +35,11 @@ export function CumulativeChart({
   series,
   selectedDate,
   onSelectDate,
+  emptyState,
 }: CumulativeChartProps): ReactNode {
   const first = series.at(0);
   const last = series.at(-1);
-  if (first === undefined || last === undefined) {
-    return (
-      <View style={styles.placeholder}>
-        <Icon name="analytics-outline" size={28} color="textMuted" />
-        <Text color="textMuted" align="center">
-          Nothing was sold in this range
-        </Text>
-      </View>
-    );
-  }
+  if (first === undefined || last === undefined) return emptyState;
 
   const startDate = first.date;
   const hasDayLabels = countDaysBetween(startDate, last.date) <= MAX_DAY_LABEL_SPAN;
@@ -86,12 +73,3 @@ export function CumulativeChart({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  placeholder: {
-    height: PLACEHOLDER_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.sm,
-  },
-});

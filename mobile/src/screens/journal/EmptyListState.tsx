@@ -1,15 +1,17 @@
 import type { TradeFilter } from '@lotbook/core';
 import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyCard } from '../../components/journal/EmptyCard';
+import { SCREEN_PADDING } from '../../theme/metrics';
 import type { JournalTab } from './useJournalEntries';
 
-const MESSAGES: Record<JournalTab | 'NO_MATCH', ComponentProps<typeof EmptyState>> = {
+const MESSAGES: Record<JournalTab | 'NO_MATCH', ComponentProps<typeof EmptyCard>> = {
   CLOSED: {
     icon: 'receipt-outline',
     title: 'No closed trades in this range',
-    hint: 'A trade counts on the day that it is sold.',
+    hint: 'A trade counts on the day it is sold. Try a wider range.',
   },
   OPEN: {
     icon: 'briefcase-outline',
@@ -32,7 +34,6 @@ interface EmptyListStateProps {
   tab: JournalTab;
   filter: TradeFilter;
   onClearFilter: () => void;
-  /** Absent when no closed trade can lie outside the range. */
   onShowAllTime?: () => void;
 }
 
@@ -46,13 +47,19 @@ export function EmptyListState({
   const isFiltered = hasChipFilter || filter.query.trim() !== '';
 
   return (
-    <EmptyState {...MESSAGES[isFiltered ? 'NO_MATCH' : tab]} tone="neutral">
-      {tab === 'CLOSED' && onShowAllTime && (
-        <Button label="Show all time" variant="secondary" onPress={onShowAllTime} />
-      )}
-      {isFiltered && (
-        <Button label="Clear search and filters" variant="plain" onPress={onClearFilter} />
-      )}
-    </EmptyState>
+    <View style={styles.container}>
+      <EmptyCard {...MESSAGES[isFiltered ? 'NO_MATCH' : tab]}>
+        {isFiltered && tab === 'CLOSED' && onShowAllTime && (
+          <Button label="Search all time" variant="secondary" onPress={onShowAllTime} />
+        )}
+        {isFiltered && (
+          <Button label="Clear search and filters" variant="plain" onPress={onClearFilter} />
+        )}
+      </EmptyCard>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: SCREEN_PADDING },
+});

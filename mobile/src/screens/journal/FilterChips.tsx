@@ -8,10 +8,11 @@ import {
   type TradeType,
 } from '@lotbook/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '../../components/ChipGroup';
 import type { SelectionOption } from '../../components/SelectionProps';
+import { SCREEN_PADDING } from '../../theme/metrics';
 
 const KIND_OPTIONS: SelectionOption<TradeKind | 'ALL'>[] = [
   { value: 'ALL', label: 'All kinds' },
@@ -29,19 +30,30 @@ interface FilterChipsProps {
 
 export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
   return (
-    <View>
-      <ChipGroup
-        label="Kind"
-        options={KIND_OPTIONS}
-        value={filter.kind ?? 'ALL'}
-        onChange={(value) => onChange({ ...filter, kind: value === 'ALL' ? null : value })}
-      />
-      <ChipGroup
-        label="Type"
-        options={TYPE_OPTIONS}
-        value={filter.tradeType ?? 'ALL'}
-        onChange={(value) => onChange({ ...filter, tradeType: value === 'ALL' ? null : value })}
-      />
-    </View>
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View style={styles.groups}>
+        <ChipGroup
+          label="Kind"
+          options={KIND_OPTIONS}
+          value={filter.kind ?? 'ALL'}
+          onChange={(value) => onChange({ ...filter, kind: value === 'ALL' ? null : value })}
+        />
+        <ChipGroup
+          label="Type"
+          options={TYPE_OPTIONS}
+          value={filter.tradeType ?? 'ALL'}
+          onChange={(value) => onChange({ ...filter, tradeType: value === 'ALL' ? null : value })}
+        />
+      </View>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  groups: { paddingHorizontal: SCREEN_PADDING },
+});

@@ -77,7 +77,12 @@ export function ListToolbar({
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.md },
-  searchRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  controls: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  searchRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_PADDING,
+  },
   search: { flex: 1 },
 });

@@ -11,12 +11,14 @@ import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { getSignTone, TONES } from '../../theme/colors';
+import { getSignColor, getSignTone, TONES } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { createStylesHook, useColors } from '../../theme/themeHooks';
 
 const EMPTY_DAY_TONE = { foreground: 'textMuted', background: 'surfaceBase' } as const;
 const NOTE_MARK_SIZE = 5;
+/** A longer amount, such as "−9.6Cr", is set smaller to fit its cell. */
+const MAX_REGULAR_AMOUNT_LENGTH = 5;
 
 interface PnlDayProps {
   date: IsoDate;
@@ -31,6 +33,23 @@ function describeDay(date: IsoDate, day: JournalDay | undefined, hasNote: boolea
   if (day) parts.push(formatPnl(day.netPaise), formatCount(day.trades.length, 'trade'));
   if (hasNote) parts.push('has a note');
   return parts.join(', ');
+}
+
+function CompactAmount({ netPaise }: { netPaise: number }): ReactNode {
+  const styles = useStyles();
+  const amountText = formatCompactAmount(netPaise, { hasPlusSign: true });
+  return (
+    <Text
+      variant="figureMicro"
+      color={getSignColor(netPaise)}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      isCompact
+      style={amountText.length > MAX_REGULAR_AMOUNT_LENGTH && styles.longAmount}
+    >
+      {amountText}
+    </Text>
+  );
 }
 
 export function PnlDay({ date, day, hasNote, isToday, onPress }: PnlDayProps): ReactNode {
@@ -48,17 +67,7 @@ export function PnlDay({ date, day, hasNote, isToday, onPress }: PnlDayProps): R
         <Text variant="caption" color={foreground} isCompact>
           {formatDate(date, 'day')}
         </Text>
-        {day && (
-          <Text
-            variant="figureMicro"
-            color={foreground}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            isCompact
-          >
-            {formatCompactAmount(day.netPaise, { hasPlusSign: true })}
-          </Text>
-        )}
+        {day && <CompactAmount netPaise={day.netPaise} />}
         {hasNote && <View style={styles.noteMark} />}
       </View>
     </Touchable>
@@ -77,6 +86,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.md,
   },
   today: { borderColor: colors.primary },
+  longAmount: { fontSize: 10, letterSpacing: -0.6 },
   noteMark: {
     position: 'absolute',
     top: SPACING.xs,

@@ -14,6 +14,7 @@ interface RangeOverviewProps {
   rangeName: string;
   month: IsoDate;
   onMonthChange: (month: IsoDate) => void;
+  onShowAllTime?: () => void;
 }
 
 /** Memoised, so that a keystroke in the search field redraws neither the chart nor the grid. */
@@ -22,6 +23,7 @@ export const RangeOverview = memo(function RangeOverview({
   rangeName,
   month,
   onMonthChange,
+  onShowAllTime,
 }: RangeOverviewProps): ReactNode {
   const dayIndex = useJournalStore((state) => state.dayIndex);
   const summary = summarizeRange(dayIndex, range);
@@ -29,8 +31,8 @@ export const RangeOverview = memo(function RangeOverview({
   return (
     <View style={styles.overview}>
       <CorruptRecordsBanner />
-      <SummaryCard summary={summary} rangeName={rangeName} />
-      <SummaryTiles summary={summary} />
+      <SummaryCard summary={summary} rangeName={rangeName} onShowAllTime={onShowAllTime} />
+      <SummaryTiles summary={summary} range={range} />
       <PnlCalendar month={month} onMonthChange={onMonthChange} />
     </View>
   );

@@ -1,10 +1,11 @@
 import {
-  formatDate,
   formatNullable,
   formatNumber,
   formatPercent,
   formatPnl,
+  formatShortDate,
   UNKNOWN_FIGURE,
+  type DateRange,
   type JournalDay,
   type RangeSummary,
 } from '@lotbook/core';
@@ -22,6 +23,17 @@ const HALF_GAP = SPACING.md / 2;
 
 interface TileProps extends ComponentProps<typeof Stat> {
   onPress?: () => void;
+}
+
+interface DayTileProps {
+  label: string;
+  day: JournalDay | null;
+  range: DateRange;
+}
+
+interface SummaryTilesProps {
+  summary: RangeSummary;
+  range: DateRange;
 }
 
 function Tile({ onPress, ...statProps }: TileProps): ReactNode {
@@ -42,12 +54,12 @@ function Tile({ onPress, ...statProps }: TileProps): ReactNode {
   );
 }
 
-function DayTile({ label, day }: { label: string; day: JournalDay | null }): ReactNode {
+function DayTile({ label, day, range }: DayTileProps): ReactNode {
   const navigation = useAppNavigation();
   if (day === null) return <Tile label={label} value={UNKNOWN_FIGURE} />;
   return (
     <Tile
-      label={`${label} · ${formatDate(day.date, 'dayMonth')}`}
+      label={`${label} · ${formatShortDate(day.date, range.endDate)}`}
       value={formatPnl(day.netPaise)}
       color={getSignColor(day.netPaise)}
       onPress={() => navigation.navigate('Day', { date: day.date })}
@@ -59,13 +71,13 @@ function formatWinRate(percent: number): string {
   return formatPercent(percent, { minDecimals: 0, maxDecimals: 1 });
 }
 
-export function SummaryTiles({ summary }: { summary: RangeSummary }): ReactNode {
+export function SummaryTiles({ summary, range }: SummaryTilesProps): ReactNode {
   return (
     <View style={styles.grid}>
       <Tile label="Win rate" value={formatNullable(summary.winRatePct, formatWinRate)} />
       <Tile label="Trades" value={formatNumber(summary.tradeCount)} />
-      <DayTile label="Best day" day={summary.bestDay} />
-      <DayTile label="Worst day" day={summary.worstDay} />
+      <DayTile label="Best day" day={summary.bestDay} range={range} />
+      <DayTile label="Worst day" day={summary.worstDay} range={range} />
     </View>
   );
 }

@@ -12,13 +12,13 @@ import { useJournalRange } from './useJournalRange';
 
 /** The journal once it holds a trade. */
 export function TradeJournal(): ReactNode {
-  const { selection, range, rangeName, month, selectRange, selectMonth } = useJournalRange();
+  const { selection, range, rangeName, month, selectRange, selectMonth, showAllTime } =
+    useJournalRange();
   const hasClosedTrades = useJournalStore((state) => state.dayIndex.days.length > 0);
   const [selectedTab, setSelectedTab] = useState<JournalTab | null>(null);
   const [filter, setFilter] = useState(EMPTY_TRADE_FILTER);
   const entriesByTab = useJournalEntries(range, filter);
   const tab = selectedTab ?? (hasClosedTrades ? 'CLOSED' : 'OPEN');
-  const canWidenRange = hasClosedTrades && selection !== 'ALL_TIME';
 
   return (
     <>
@@ -31,6 +31,7 @@ export function TradeJournal(): ReactNode {
             rangeName={rangeName}
             month={month}
             onMonthChange={selectMonth}
+            onShowAllTime={showAllTime}
           />
         }
         toolbarProps={{
@@ -45,7 +46,7 @@ export function TradeJournal(): ReactNode {
             tab={tab}
             filter={filter}
             onClearFilter={() => setFilter(EMPTY_TRADE_FILTER)}
-            onShowAllTime={canWidenRange ? () => selectRange('ALL_TIME') : undefined}
+            onShowAllTime={showAllTime}
           />
         }
       />

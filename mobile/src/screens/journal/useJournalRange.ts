@@ -6,7 +6,7 @@ import {
   type IsoDate,
   type RangeSelection,
 } from '@lotbook/core';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { clampDate } from '../../components/dates/dateBounds';
 import { useJournalStore, useToday } from '../../stores/storeHooks';
@@ -19,6 +19,8 @@ export interface JournalRange {
   month: IsoDate;
   selectRange: (selection: RangeSelection) => void;
   selectMonth: (month: IsoDate) => void;
+  /** Undefined when no closed trade can lie outside the range. */
+  showAllTime: (() => void) | undefined;
 }
 
 /** A new range moves the grid to its latest month. With Month selected, the range follows the grid. */
@@ -34,16 +36,21 @@ export function useJournalRange(): JournalRange {
         : resolveRange(selection, today, dayIndex),
     [selection, browsedMonth, today, dayIndex],
   );
+  const canWidenRange = dayIndex.days.length > 0 && selection !== 'ALL_TIME';
+
+  const selectRange = useCallback((newSelection: RangeSelection) => {
+    setSelection(newSelection);
+    setBrowsedMonth(null);
+  }, []);
+  const showAllTime = useCallback(() => selectRange('ALL_TIME'), [selectRange]);
 
   return {
     selection,
     range,
     rangeName: selection === 'ALL_TIME' ? 'All time' : formatRangeName(range, today),
     month: browsedMonth ?? clampDate(range.endDate, { maxDate: today }),
-    selectRange(newSelection) {
-      setSelection(newSelection);
-      setBrowsedMonth(null);
-    },
+    selectRange,
     selectMonth: setBrowsedMonth,
+    showAllTime: canWidenRange ? showAllTime : undefined,
   };
 }
