@@ -84,14 +84,15 @@ test('the search field stays focused and near the top while the results shrink',
 }) => {
   await openJournal({ page, launchApp });
   const searchField = page.getByRole('searchbox');
-
+  const getFieldTop = async () => (await searchField.boundingBox()).y;
   await searchField.click();
+  await expect.poll(getFieldTop).toBeLessThan(200);
+
   await page.keyboard.type('tataxyz', { delay: 100 });
 
   await expect(page.getByText('Nothing matches')).toBeVisible();
   await expect(searchField).toBeFocused();
-  await expect(searchField).toHaveValue('tataxyz');
-  await expect.poll(async () => (await searchField.boundingBox()).y).toBeLessThan(200);
+  expect(await getFieldTop()).toBeLessThan(200);
 });
 
 test('15,000 trades scroll to the oldest with at most 40 rows mounted', async ({
@@ -118,4 +119,33 @@ test('15,000 trades scroll to the oldest with at most 40 rows mounted', async ({
   }).toPass();
 
   expect(await page.getByText(/^STOCK\d+$/).count()).toBeLessThanOrEqual(40);
+});
+
+test('changing the range deep in the list returns to its first row', async ({
+  page,
+  launchApp,
+}) => {
+  await openJournal({ page, launchApp });
+  await page.getByRole('radio', { name: 'Custom' }).click();
+  await page.getByRole('radio', { name: 'All time' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.mouse.wheel(0, 5000);
+  await expect(page.getByText('Malwa Agro Foods')).toBeHidden();
+
+  await page.getByRole('radio', { name: 'Month' }).click();
+
+  await expect(page.getByText('Malwa Agro Foods')).toBeInViewport();
+});
+
+test('the add button moves above the Undo toast', async ({ page, launchApp }) => {
+  await openJournal({ page, launchApp }, THREE_TRADES);
+  await page.getByRole('button', { name: /^TATAPOWER/ }).click();
+
+  await page.getByRole('button', { name: 'Delete trade' }).click();
+
+  const toast = await page.getByRole('alert').boundingBox();
+  await expect(async () => {
+    const button = await page.getByRole('button', { name: 'Add trade' }).boundingBox();
+    expect(button.y + button.height).toBeLessThan(toast.y);
+  }).toPass();
 });

@@ -83,6 +83,21 @@ test('Journal lists', async ({ page, launchApp }) => {
   await captureScreen(page, 'journal-no-match');
 });
 
+test('Journal with a toast', async ({ page, launchApp }) => {
+  await openJournal({ page, launchApp }, LOSING_TRADES);
+  await pressByRole(page, 'button', /^TATAPOWER/);
+  await pressByRole(page, 'button', 'Delete trade');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'journal-toast');
+});
+
+test('Date sheet', async ({ page, launchApp }) => {
+  await openJournal({ page, launchApp }, [buildTrade()]);
+  await pressByRole(page, 'button', /^TATAPOWER/);
+  await pressByRole(page, 'button', /^Sell date/);
+  await captureScreen(page, 'date-sheet');
+});
+
 test('Journal empty', async ({ page, launchApp }) => {
   await openJournal({ page, launchApp }, []);
   await captureScreen(page, 'journal-empty');

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
-import { formatMultiple, formatNullable, formatNumber, formatPercent } from './numberFormat';
+import {
+  formatCount,
+  formatMultiple,
+  formatNullable,
+  formatNumber,
+  formatPercent,
+} from './numberFormat';
 
 describe('formatNumber', () => {
   it('groups digits as the en-IN locale does', () => {
@@ -33,4 +39,12 @@ it.each([
   [0, '0.00×'],
 ])('formatNullable formats %s as %s', (value, expected) => {
   expect(formatNullable(value, formatMultiple)).toBe(expected);
+});
+
+it.each([
+  [0, '0 trades'],
+  [1, '1 trade'],
+  [15_000, '15,000 trades'],
+])('formats a count of %i as "%s"', (count, expected) => {
+  expect(formatCount(count, 'trade')).toBe(expected);
 });

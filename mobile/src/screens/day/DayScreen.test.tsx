@@ -44,6 +44,15 @@ describe('trades', () => {
     expect(screen.queryByText('Net P&L')).toBeNull();
   });
 
+  it('prefills a new trade with the day', async () => {
+    await openJournal([]);
+    await pressByRole('button', 'Tue, 5 Jan 2027');
+
+    await pressByRole('button', 'Add trade');
+
+    expect(screen.getByLabelText('Buy date, 5 Jan 2027')).toBeOnTheScreen();
+  });
+
   it('shows the trades beyond the first 20 on request', async () => {
     await openToday(Array.from({ length: 25 }, (_, index) => buildTrade({ id: `trade-${index}` })));
 

@@ -26,7 +26,7 @@ const MESSAGES: Record<JournalTab | 'NO_MATCH', ComponentProps<typeof EmptyCard>
   NO_MATCH: {
     icon: 'search-outline',
     title: 'Nothing matches',
-    hint: 'Check the spelling, or widen your search.',
+    hint: 'Check the spelling and the filters.',
   },
 };
 

@@ -110,3 +110,11 @@ it('mounts at most 40 rows for 15,000 trades', async () => {
   expect(rowCount).toBeGreaterThan(0);
   expect(rowCount).toBeLessThanOrEqual(40);
 });
+
+it('opens the editor with the pressed trade', async () => {
+  await openJournal(TRADES);
+
+  await pressByRole('button', /^SBIN/);
+
+  expect(screen.getByDisplayValue('SBIN')).toBeOnTheScreen();
+});

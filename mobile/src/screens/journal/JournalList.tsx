@@ -1,7 +1,14 @@
 import { formatShortDate } from '@lotbook/core';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { CardRow } from '../../components/CardRow';
@@ -21,6 +28,8 @@ interface JournalListProps {
   toolbarProps?: Omit<ListToolbarProps, 'onSearchFocus'>;
   entries: readonly JournalEntry[];
   emptyState?: ReactElement;
+  /** When this changes, a list that is scrolled past its first row returns to it. */
+  scrollResetKey?: string;
 }
 
 function getEntryKey(entry: JournalEntry): string {
@@ -33,6 +42,7 @@ export function JournalList({
   toolbarProps,
   entries,
   emptyState,
+  scrollResetKey,
 }: JournalListProps): ReactNode {
   const today = useToday();
   const listRef = useRef<FlashListRef<JournalEntry>>(null);
@@ -42,6 +52,14 @@ export function JournalList({
   // A full viewport below the overview lets the search field stay at the top, clear of the keyboard,
   // however few rows match.
   const minHeight = toolbarProps ? overviewHeight + viewportHeight : 0;
+
+  const resetScroll = useEffectEvent(() => {
+    const list = listRef.current;
+    if (list !== null && list.getAbsoluteLastScrollOffset() > overviewHeight) {
+      list.scrollToOffset({ offset: overviewHeight, animated: false });
+    }
+  });
+  useEffect(() => resetScroll(), [scrollResetKey]);
 
   function scrollToToolbar(): void {
     listRef.current?.scrollToOffset({ offset: overviewHeight, animated: true });

@@ -25,6 +25,7 @@ export function TradeJournal(): ReactNode {
       <RangeSelector selection={selection} range={range} onSelect={selectRange} />
       <JournalList
         entries={entriesByTab[tab]}
+        scrollResetKey={rangeName}
         overview={
           <RangeOverview
             range={range}

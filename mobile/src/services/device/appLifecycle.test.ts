@@ -14,3 +14,16 @@ it.each([
 
   expect(listener).toHaveBeenCalledTimes(expected);
 });
+
+it.each([
+  ['active', 0],
+  ['inactive', 1],
+  ['background', 1],
+])('the state %s calls the background listener %i times', (state, expected) => {
+  const listener = jest.fn();
+  appLifecycle.subscribeToBackground(listener);
+
+  AppState.addEventListener.mock.lastCall[1](state);
+
+  expect(listener).toHaveBeenCalledTimes(expected);
+});
