@@ -15,7 +15,7 @@ const DOWNLOAD_STEPS: Record<Broker, string[]> = {
   Zerodha: [
     'Sign in at console.zerodha.com.',
     'Open Reports, then Tradebook.',
-    'Choose Equity and up to 365 days.',
+    'Pick Equity and up to a year.',
     'Download the CSV.',
   ],
   Dhan: [

@@ -1,4 +1,4 @@
-import { getIndiaDate, parseTradebook, type ImportPlan } from '@lotbook/core';
+import { EMPTY_IMPORT_CHOICES, getIndiaDate, parseTradebook, type ImportPlan } from '@lotbook/core';
 import { useCallback, useState, type ReactNode } from 'react';
 
 import { useServices } from '../../services/ServicesContext';
@@ -16,6 +16,7 @@ interface FileImportProps {
 /** Takes one file from parsing through review to the result. */
 export function FileImport({ fileText, onRestart }: FileImportProps): ReactNode {
   const { clock } = useServices();
+  const [choices, setChoices] = useState(EMPTY_IMPORT_CHOICES);
   const [savedPlan, setSavedPlan] = useState<ImportPlan | null>(null);
   const { progress, result: tradebook } = useIncrementalTask(
     useCallback(() => parseTradebook(fileText, getIndiaDate(clock.getNowMs())), [fileText, clock]),
@@ -28,7 +29,22 @@ export function FileImport({ fileText, onRestart }: FileImportProps): ReactNode 
     return <FailureState failure={tradebook} onRestart={onRestart} />;
   }
   if (savedPlan === null) {
-    return <ImportReview tradebook={tradebook} onSaved={setSavedPlan} onRestart={onRestart} />;
+    return (
+      <ImportReview
+        tradebook={tradebook}
+        choices={choices}
+        onChoicesChange={setChoices}
+        onSaved={setSavedPlan}
+        onRestart={onRestart}
+      />
+    );
   }
-  return <ImportResult tradebook={tradebook} plan={savedPlan} onRestart={onRestart} />;
+  return (
+    <ImportResult
+      tradebook={tradebook}
+      plan={savedPlan}
+      onUndone={() => setSavedPlan(null)}
+      onRestart={onRestart}
+    />
+  );
 }

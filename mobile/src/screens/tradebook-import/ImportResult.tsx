@@ -18,10 +18,16 @@ import { PnlCard } from './PnlCard';
 interface ImportResultProps {
   tradebook: Tradebook;
   plan: ImportPlan;
+  onUndone: () => void;
   onRestart: () => void;
 }
 
-export function ImportResult({ tradebook, plan, onRestart }: ImportResultProps): ReactNode {
+export function ImportResult({
+  tradebook,
+  plan,
+  onUndone,
+  onRestart,
+}: ImportResultProps): ReactNode {
   const navigation = useAppNavigation();
   const applyTradeBatch = useJournalStore((state) => state.applyTradeBatch);
   const showToast = useToastStore((state) => state.showToast);
@@ -34,7 +40,7 @@ export function ImportResult({ tradebook, plan, onRestart }: ImportResultProps):
     setIsUndoing(false);
     if (!isUndone) return;
     showToast({ message: 'Import undone' });
-    onRestart();
+    onUndone();
   }
 
   return (
@@ -59,10 +65,13 @@ export function ImportResult({ tradebook, plan, onRestart }: ImportResultProps):
     >
       <View style={styles.headline}>
         <IconTile icon="checkmark" tone="positive" size="large" />
-        <Text role="heading" aria-live="polite" variant="title" align="center">
+        <Text role="heading" aria-live="polite" variant="title" align="center" style={styles.title}>
           {plan.trades.length > 0
             ? `${formatCount(plan.trades.length, 'trade')} imported`
             : `${formatCount(plan.linkedTradeCount, 'trade')} linked`}
+        </Text>
+        <Text color="textSecondary" align="center">
+          To see earlier months in the Journal, choose Custom.
         </Text>
       </View>
       <View style={styles.cards}>
@@ -83,7 +92,8 @@ export function ImportResult({ tradebook, plan, onRestart }: ImportResultProps):
 }
 
 const styles = StyleSheet.create({
-  headline: { alignItems: 'center', gap: SPACING.lg },
+  headline: { alignItems: 'center', gap: SPACING.sm },
+  title: { marginTop: SPACING.sm },
   cards: { gap: SPACING.md },
   actions: { flexDirection: 'row', gap: SPACING.sm },
   action: { flex: 1, paddingHorizontal: SPACING.sm },

@@ -21,17 +21,24 @@ import { useIncrementalTask } from './useIncrementalTask';
 
 interface ImportReviewProps {
   tradebook: Tradebook;
+  choices: ImportChoices;
+  onChoicesChange: (choices: ImportChoices) => void;
   onSaved: (plan: ImportPlan) => void;
   onRestart: () => void;
 }
 
 /** Keeps the plan current with the user's choices, the journal and the charge settings. */
-export function ImportReview({ tradebook, onSaved, onRestart }: ImportReviewProps): ReactNode {
+export function ImportReview({
+  tradebook,
+  choices,
+  onChoicesChange,
+  onSaved,
+  onRestart,
+}: ImportReviewProps): ReactNode {
   const { clock, generateUuid, haptics } = useServices();
   const tradesById = useJournalStore((state) => state.tradesById);
   const applyTradeBatch = useJournalStore((state) => state.applyTradeBatch);
   const chargeSettings = useChargeSettingsStore((state) => state.value);
-  const [choices, setChoices] = useState(EMPTY_IMPORT_CHOICES);
   const [editedItem, setEditedItem] = useState<ChoiceItem | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   const hasUnsavedWork = choices !== EMPTY_IMPORT_CHOICES || isSaving;
@@ -61,7 +68,7 @@ export function ImportReview({ tradebook, onSaved, onRestart }: ImportReviewProp
   }
 
   function submitChoices(nextChoices: ImportChoices): void {
-    setChoices(nextChoices);
+    onChoicesChange(nextChoices);
     closeForm();
   }
 

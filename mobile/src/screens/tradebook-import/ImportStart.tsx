@@ -1,14 +1,25 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../theme/metrics';
 import { BrokerGuide } from './BrokerGuide';
 import { MAX_FILE_SIZE_MB } from './pickTradebookFile';
+
+const NOTES = [
+  {
+    icon: 'documents-outline',
+    text: `CSV files up to ${MAX_FILE_SIZE_MB} MB. Start with your oldest one.`,
+  },
+  {
+    icon: 'lock-closed-outline',
+    text: 'The file is read on this phone. Your name, client code and PAN are never stored.',
+  },
+] as const;
 
 interface ImportStartProps {
   isPicking: boolean;
@@ -19,17 +30,12 @@ export function ImportStart({ isPicking, onChooseFile }: ImportStartProps): Reac
   return (
     <ScrollContent
       footer={
-        <>
-          <Button
-            label="Choose file"
-            icon="document-outline"
-            isBusy={isPicking}
-            onPress={onChooseFile}
-          />
-          <Text variant="caption" color="textMuted" align="center">
-            CSV, up to {MAX_FILE_SIZE_MB} MB. Start with your oldest file.
-          </Text>
-        </>
+        <Button
+          label="Choose file"
+          icon="document-outline"
+          isBusy={isPicking}
+          onPress={onChooseFile}
+        />
       }
     >
       <View style={styles.introduction}>
@@ -43,11 +49,16 @@ export function ImportStart({ isPicking, onChooseFile }: ImportStartProps): Reac
         </Text>
       </View>
       <BrokerGuide />
-      <Banner
-        icon="lock-closed-outline"
-        tone="neutral"
-        message="The file is read on this phone. Your name, client code and PAN are never stored."
-      />
+      <View style={styles.notes}>
+        {NOTES.map(({ icon, text }) => (
+          <View key={icon} style={styles.note}>
+            <Icon name={icon} size={16} color="textMuted" />
+            <Text variant="caption" color="textMuted" style={styles.noteText}>
+              {text}
+            </Text>
+          </View>
+        ))}
+      </View>
     </ScrollContent>
   );
 }
@@ -55,4 +66,7 @@ export function ImportStart({ isPicking, onChooseFile }: ImportStartProps): Reac
 const styles = StyleSheet.create({
   introduction: { alignItems: 'center', gap: SPACING.sm },
   title: { marginTop: SPACING.sm },
+  notes: { gap: SPACING.md },
+  note: { flexDirection: 'row', gap: SPACING.sm },
+  noteText: { flex: 1 },
 });

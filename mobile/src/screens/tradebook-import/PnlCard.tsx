@@ -11,8 +11,8 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { IconTile } from '../../components/IconTile';
+import { FigureRow } from '../../components/journal/FigureRow';
 import { NetHeadline } from '../../components/journal/NetHeadline';
-import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../theme/metrics';
 
@@ -38,15 +38,9 @@ export function PnlCard({ tradebook, plan }: PnlCardProps): ReactNode {
         <>
           <Divider />
           <NetHeadline label="Net P&L of this import" netPaise={netPaise} />
-          <Card variant="inset">
-            <StatRow>
-              <Stat label="Gross" value={formatPnl(grossPaise)} />
-              <Stat
-                label="Estimated charges"
-                value={formatRupeesAndPaise(chargesPaise)}
-                align="right"
-              />
-            </StatRow>
+          <Card variant="inset" style={styles.figures}>
+            <FigureRow label="Gross" value={formatPnl(grossPaise)} />
+            <FigureRow label="Est. charges" value={formatRupeesAndPaise(chargesPaise)} />
           </Card>
         </>
       )}
@@ -57,4 +51,5 @@ export function PnlCard({ tradebook, plan }: PnlCardProps): ReactNode {
 const styles = StyleSheet.create({
   source: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   sourceText: { flex: 1 },
+  figures: { gap: SPACING.xs },
 });

@@ -10,7 +10,7 @@ export interface Match {
   isIntraday: boolean;
 }
 
-export interface ClosedMatch extends Match {
+interface ClosedMatch extends Match {
   sell: Leg;
 }
 

@@ -1,5 +1,7 @@
+import { buildBackup } from '../../../../test/buildBackup';
 import { importRows, planCsv, planRows } from '../../../../test/importTradebook';
 import { buildBuy, buildGrowwCsv, buildSell } from '../../../../test/tradebookFiles';
+import { parseBackup, planRestore, serializeBackup } from '../../../backup';
 import { DEFAULT_CHARGE_SETTINGS } from '../../chargeSettings';
 
 function buildRoundTrips(symbols) {
@@ -16,6 +18,18 @@ it('adds only the new trade of an overlapping file and keeps an edited note', ()
     tradeA,
     { ...tradeB, note: 'Kept' },
   ]);
+
+  expect(trades).toMatchObject([{ symbol: 'A' }, { symbol: 'B', note: 'Kept' }, { symbol: 'C' }]);
+});
+
+it('recognises imported trades after a backup is restored on another phone', () => {
+  const [tradeA, tradeB] = importRows(buildRoundTrips(['A', 'B']));
+  const backupText = serializeBackup(
+    buildBackup({ trades: [tradeA, { ...tradeB, note: 'Kept' }] }),
+  );
+  const restored = planRestore(parseBackup(backupText).backup, buildBackup());
+
+  const trades = importRows(buildRoundTrips(['A', 'B', 'C']), restored.trades);
 
   expect(trades).toMatchObject([{ symbol: 'A' }, { symbol: 'B', note: 'Kept' }, { symbol: 'C' }]);
 });

@@ -5,7 +5,7 @@ type RequiredField = 'symbol' | 'side' | 'date' | 'time' | 'qty';
 type OptionalField = 'price' | 'value' | 'isin' | 'segment' | 'status' | 'orderId';
 export type Field = RequiredField | OptionalField;
 
-export interface BrokerLayout {
+interface BrokerLayout {
   broker: Broker;
   /** Header names by field. Without `orderId`, each row is a whole order. */
   columns: Record<RequiredField, string> & Partial<Record<OptionalField, string>>;

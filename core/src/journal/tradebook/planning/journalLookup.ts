@@ -3,7 +3,7 @@ import { isClosedTrade, type Trade } from '../../tradeSchema';
 import { parseFillKey } from '../fill';
 
 /** The journal's trades, arranged for the import of one broker's file. Symbols are upper case. */
-export interface JournalLookup {
+interface JournalLookup {
   tradesById: Map<string, Trade>;
   /** Trades from this broker by the symbol in their fills, and manual trades by their own. */
   tradesBySymbol: Map<string | null, Trade[]>;

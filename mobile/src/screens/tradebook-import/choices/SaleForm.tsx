@@ -11,6 +11,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { RowGroup } from '../../../components/RowGroup';
@@ -44,6 +45,7 @@ export function SaleForm({ sale, choices, onSubmit, onClose }: SaleFormProps): R
     createManualPurchaseSchema(sale),
     createManualPurchaseForm(resolution),
   );
+  const selectedPosition = sale.candidatePositions.find(({ id }) => id === positionId);
 
   function submitResolution(nextResolution: SaleResolution | undefined): void {
     onSubmit({
@@ -96,6 +98,16 @@ export function SaleForm({ sale, choices, onSubmit, onClose }: SaleFormProps): R
           </View>
         )}
         {positionId === null && <PurchaseFields control={control} sellDate={sale.sellDate} />}
+        {selectedPosition !== undefined && selectedPosition.qty < sale.qty && (
+          <Banner
+            icon="alert-circle-outline"
+            tone="warning"
+            message={`This covers ${formatNumber(selectedPosition.qty)} of the ${formatNumber(sale.qty)} shares. Import the file again afterwards to add the rest.`}
+          />
+        )}
+        <Text variant="caption" color="textMuted">
+          Already logged this sale? Leave it out.
+        </Text>
       </Section>
     </ChoiceFormFrame>
   );

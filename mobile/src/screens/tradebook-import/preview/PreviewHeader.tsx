@@ -40,9 +40,7 @@ export function PreviewHeader({ tradebook, plan, summary }: PreviewHeaderProps):
           <LinkRow
             icon="receipt-outline"
             title="Your broker’s fees"
-            subtitle={
-              hasBrokerFees ? 'Included in the charges' : 'Not set, so brokerage counts as ₹0'
-            }
+            subtitle={hasBrokerFees ? 'Included in the charges' : 'Not set, so counted as ₹0'}
             onPress={() => navigation.navigate('ChargeSettings')}
           />
         </RowGroup>

@@ -10,7 +10,7 @@ import {
 /** A row that asks the user for a decision. */
 export type ChoiceItem =
   { type: 'sale'; sale: UnmatchedSale } | { type: 'etf'; etfTrade: EtfTrade };
-export type RowItem = ChoiceItem | { type: 'trade'; trade: Trade };
+type RowItem = ChoiceItem | { type: 'trade'; trade: Trade };
 
 export type PreviewItem =
   | { type: 'heading'; title: string; hint?: string }
