@@ -18,6 +18,18 @@ test('acceptance check 4: 3 lots of 50 at ₹200 are 150 shares and ₹30,000 in
   await expect(page.getByRole('status')).toHaveText(/^Shares\s*150\s*Amount\s*₹30,000\s*Retail$/);
 });
 
+test('an extended issue shows the bar of its latest day', async ({ page, feed, launchApp }) => {
+  const dayNumbers = ['04', '05', '06', '07', '08', '11', '12'];
+  const subscriptionDays = dayNumbers.map((day) => ({ date: `2027-01-${day}`, total: 0.5 }));
+  feed.setIpos([buildIpo({ openDate: '2027-01-04', subscriptionDays })]);
+  await launchApp();
+  await openIpoDetail(page, 'Kaveri Grid Systems');
+
+  await page.getByRole('tab', { name: 'Demand' }).click();
+
+  await expect(page.getByText('Day 7')).toBeInViewport();
+});
+
 test.describe('a full issue', () => {
   test.beforeEach(async ({ page, launchApp }) => {
     await launchApp();

@@ -1,17 +1,19 @@
 import { buildIpo } from '../../test/buildIpo';
-import { formatAllotmentChance, listAllotmentChances } from './allotmentChance';
+import { formatAllotmentChances } from './allotmentChance';
 
 // The default issue has an sNII minimum of 14 lots and a bNII minimum of 67.
 it.each([
-  ['retail', 11.3, 12],
-  ['retail', 12, 12],
-  ['sNii', 1.01, 2],
-  ['bNii', 100, 21],
-  ['bNii', 4.7, 1],
-])('%s at %d× has at most %d bids per allotment', (category, multiple, bidsPerAllotment) => {
+  ['retail', 11.3, 'Retail', '1 in 12 or better'],
+  ['retail', 12, 'Retail', '1 in 12 or better'],
+  ['retail', 1, 'Retail', 'Every valid bid can be allotted'],
+  ['sNii', 1.01, 'sNII', '1 in 2 or better'],
+  ['sNii', 2209.8, 'sNII', '1 in 2,210 or better'],
+  ['bNii', 100, 'bNII', '1 in 21 or better'],
+  ['bNii', 4.7, 'bNII', 'Every valid bid can be allotted'],
+])('%s at %d× reads "%s: %s"', (category, multiple, label, chance) => {
   const ipo = buildIpo({ subscription: { [category]: multiple } });
 
-  expect(listAllotmentChances(ipo)).toEqual([{ category, bidsPerAllotment }]);
+  expect(formatAllotmentChances(ipo)).toEqual([{ label, chance }]);
 });
 
 it.each([
@@ -23,13 +25,11 @@ it.each([
   ['bNII without a lot size', { lotSize: null, subscription: { bNii: 9 } }],
   ['a withdrawn issue', { issueState: 'WITHDRAWN', subscription: { retail: 0.4 } }],
 ])('gives no chance for %s', (_, overrides) => {
-  expect(listAllotmentChances(buildIpo(overrides))).toEqual([]);
+  expect(formatAllotmentChances(buildIpo(overrides))).toEqual([]);
 });
 
-it.each([
-  [0, 'Every valid bid can be allotted'],
-  [1, 'Every valid bid can be allotted'],
-  [2504, '1 in 2,504 or better'],
-])('formats %d bids per allotment as "%s"', (bidsPerAllotment, expected) => {
-  expect(formatAllotmentChance(bidsPerAllotment)).toBe(expected);
+it('merges the categories that have shares for every bid', () => {
+  const ipo = buildIpo({ subscription: { retail: 0, sNii: 3, bNii: 2 } });
+
+  expect(formatAllotmentChances(ipo).map(({ label }) => label)).toEqual(['sNII', 'Retail, bNII']);
 });

@@ -1,5 +1,5 @@
 import { formatNumber } from '../money';
-import { getCategoryLots, hasSingleNiiCategory } from './categoryLots';
+import { getCategoryLabel, getCategoryLots, hasSingleNiiCategory } from './categoryLots';
 import type { Ipo } from './ipoSchema';
 
 const LOTTERY_CATEGORIES = ['retail', 'sNii', 'bNii'] as const;
@@ -8,12 +8,12 @@ type LotteryCategory = (typeof LOTTERY_CATEGORIES)[number];
 /** Makes a multiple an integer, so that representation error cannot raise a ceiling. */
 const MULTIPLE_SCALE = 1_000_000;
 
-interface AllotmentChance {
-  category: LotteryCategory;
-  /** An upper bound, reached if every bid is of the category's minimum size. */
-  bidsPerAllotment: number;
+interface AllotmentChanceRow {
+  label: string;
+  chance: string;
 }
 
+/** Returns an upper bound, reached if every bid is of the category's minimum size. */
 function getBidsPerAllotment(ipo: Ipo, category: LotteryCategory): number | null {
   const multiple = ipo.subscription[category];
   if (multiple === null || (category !== 'retail' && hasSingleNiiCategory(ipo))) return null;
@@ -26,16 +26,23 @@ function getBidsPerAllotment(ipo: Ipo, category: LotteryCategory): number | null
   return Math.ceil((scaledMultiple * lots.sNiiMinLots) / (MULTIPLE_SCALE * lots.bNiiMinLots));
 }
 
-/** Returns the chance in each lottery category whose own multiple is known. */
-export function listAllotmentChances(ipo: Ipo): AllotmentChance[] {
+/**
+ * Returns a row for each lottery category whose own multiple is known. The categories that have
+ * shares for every bid share the last row.
+ */
+export function formatAllotmentChances(ipo: Ipo): AllotmentChanceRow[] {
   if (ipo.issueState !== 'ACTIVE') return [];
-  return LOTTERY_CATEGORIES.flatMap((category) => {
+  const rows: AllotmentChanceRow[] = [];
+  const fullyAllottedLabels: string[] = [];
+  for (const category of LOTTERY_CATEGORIES) {
     const bidsPerAllotment = getBidsPerAllotment(ipo, category);
-    return bidsPerAllotment === null ? [] : [{ category, bidsPerAllotment }];
-  });
-}
-
-export function formatAllotmentChance(bidsPerAllotment: number): string {
-  if (bidsPerAllotment <= 1) return 'Every valid bid can be allotted';
-  return `1 in ${formatNumber(bidsPerAllotment)} or better`;
+    if (bidsPerAllotment === null) continue;
+    const label = getCategoryLabel(ipo, category);
+    if (bidsPerAllotment <= 1) fullyAllottedLabels.push(label);
+    else rows.push({ label, chance: `1 in ${formatNumber(bidsPerAllotment)} or better` });
+  }
+  if (fullyAllottedLabels.length > 0) {
+    rows.push({ label: fullyAllottedLabels.join(', '), chance: 'Every valid bid can be allotted' });
+  }
+  return rows;
 }

@@ -11,6 +11,12 @@ it('orders short year labels newest first', () => {
   expect(table.years).toEqual(['FY26', 'FY25', 'FY24']);
 });
 
+it('keeps a fourth year', () => {
+  const table = buildTable([23, 24, 25, 26].map((year) => ({ fy: `FY${year}`, revenueCr: year })));
+
+  expect(table.rows[0].cells).toEqual(['26.00', '25.00', '24.00', '23.00']);
+});
+
 it('omits a metric that no year has', () => {
   const table = buildTable([{ fy: 'FY26', revenueCr: 88.4, assetsCr: 0 }]);
 

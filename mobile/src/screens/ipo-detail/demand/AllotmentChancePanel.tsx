@@ -1,4 +1,4 @@
-import { formatAllotmentChance, getCategoryLabel, listAllotmentChances } from '@lotbook/core';
+import { formatAllotmentChances } from '@lotbook/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,21 +8,19 @@ import { SPACING } from '../../../theme/metrics';
 import type { DetailProps } from '../DetailProps';
 
 export function AllotmentChancePanel({ ipo, status }: DetailProps): ReactNode {
-  const chances = listAllotmentChances(ipo);
-  if (chances.length === 0) return null;
+  const rows = formatAllotmentChances(ipo);
+  if (rows.length === 0) return null;
   return (
     <Card variant="inset" style={styles.panel}>
       <Text variant="caption" color="textMuted">
         {status === 'ONGOING' ? 'Allotment chance so far' : 'Allotment chance'}
       </Text>
-      {chances.map(({ category, bidsPerAllotment }) => (
-        <View key={category} accessible style={styles.row}>
+      {rows.map(({ label, chance }) => (
+        <View key={label} accessible style={styles.row}>
           <Text variant="label" color="textSecondary">
-            {getCategoryLabel(ipo, category)}
+            {label}
           </Text>
-          <Text variant="labelStrong" align="right" style={styles.chance}>
-            {formatAllotmentChance(bidsPerAllotment)}
-          </Text>
+          <Text variant="labelStrong">{chance}</Text>
         </View>
       ))}
     </Card>
@@ -31,6 +29,10 @@ export function AllotmentChancePanel({ ipo, status }: DetailProps): ReactNode {
 
 const styles = StyleSheet.create({
   panel: { gap: 6 },
-  row: { flexDirection: 'row', gap: SPACING.xs },
-  chance: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
 });

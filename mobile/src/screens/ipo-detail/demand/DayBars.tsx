@@ -1,5 +1,5 @@
 import { formatDate, formatMultiple, formatNullable, type SubscriptionDay } from '@lotbook/core';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { createScale } from '../../../components/charts/chartGeometry';
@@ -13,9 +13,10 @@ function describeDay({ date, total }: SubscriptionDay): string {
   return `${formatDate(date, 'dayMonth')} ${formatNullable(total, formatMultiple)}`;
 }
 
-/** The overall subscription on each day of bidding. */
+/** The overall subscription on each day. A series too long to fit starts scrolled to its latest day. */
 export function DayBars({ days }: { days: readonly SubscriptionDay[] }): ReactNode {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
   const maxTotal = Math.max(1, ...days.map(({ total }) => total ?? 0));
   const getBarHeight = createScale([0, maxTotal], BAR_HEIGHT_RANGE);
 
@@ -26,7 +27,13 @@ export function DayBars({ days }: { days: readonly SubscriptionDay[] }): ReactNo
       aria-label={`Subscription by day: ${days.map(describeDay).join(', ')}`}
       style={styles.chart}
     >
-      <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={styles.days}>
+      <ScrollView
+        ref={scrollViewRef}
+        onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+        horizontal
+        alwaysBounceHorizontal={false}
+        contentContainerStyle={styles.days}
+      >
         {days.map(({ date, total, dayNumber }, index) => (
           <View key={index} style={styles.day}>
             <Text variant="figureCaption">{formatNullable(total, formatMultiple)}</Text>
@@ -54,10 +61,11 @@ export function DayBars({ days }: { days: readonly SubscriptionDay[] }): ReactNo
 
 const useStyles = createStylesHook((colors) => ({
   chart: { paddingTop: SPACING.md, borderTopWidth: 1, borderColor: colors.borderSubtle },
-  days: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'space-around', gap: SPACING.sm },
-  day: { alignItems: 'center' },
+  days: { flexGrow: 1, alignItems: 'flex-end', gap: SPACING.sm },
+  day: { flexGrow: 1, minWidth: 44, alignItems: 'center' },
   bar: {
-    width: 56,
+    width: '100%',
+    maxWidth: 56,
     marginVertical: SPACING.xs,
     backgroundColor: colors.primary,
     borderTopLeftRadius: RADIUS.sm,

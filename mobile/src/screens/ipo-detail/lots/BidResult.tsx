@@ -7,7 +7,7 @@ import {
   type Ipo,
 } from '@lotbook/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
@@ -23,22 +23,19 @@ export function BidResult({ ipo, bid }: { ipo: Ipo; bid: Bid | null }): ReactNod
         value={bid ? formatNumber(bid.shareCount) : UNKNOWN_FIGURE}
         style={styles.shares}
       />
-      <Stat label="Amount" value={bid ? formatRupees(bid.amountPaise) : UNKNOWN_FIGURE} />
-      {bid && (
-        <View style={styles.category}>
-          {bid.category === null ? (
-            <Badge label="Below minimum" tone="warning" />
-          ) : (
-            <Badge label={getCategoryLabel(ipo, bid.category)} tone="primary" />
-          )}
-        </View>
-      )}
+      <Stat
+        label="Amount"
+        value={bid ? formatRupees(bid.amountPaise) : UNKNOWN_FIGURE}
+        style={styles.amount}
+      />
+      {bid?.category === null && <Badge label="Below minimum" tone="warning" />}
+      {bid?.category && <Badge label={getCategoryLabel(ipo, bid.category)} tone="primary" />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   result: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  shares: { minWidth: '25%' },
-  category: { marginLeft: 'auto' },
+  shares: { minWidth: '25%', paddingRight: SPACING.xs },
+  amount: { flexGrow: 1 },
 });
