@@ -11,6 +11,7 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../theme/metrics';
 import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
 import { Stat, StatRow } from '../Stat';
 
@@ -28,7 +29,7 @@ export function IpoTerms({ ipo }: { ipo: Ipo }): ReactNode {
       <Stat
         label={isFixedPrice(ipo) ? 'Fixed price' : 'Price band'}
         value={formatPriceBand(ipo)}
-        style={styles.price}
+        style={[styles.price, !isNarrowScreen && styles.priceGutter]}
       />
       <Stat
         label="Lot size"
@@ -47,5 +48,6 @@ export function IpoTerms({ ipo }: { ipo: Ipo }): ReactNode {
 // These widths align the columns from one card to the next.
 const styles = StyleSheet.create({
   price: { minWidth: '31%' },
+  priceGutter: { paddingRight: SPACING.md },
   minInvestment: { flexGrow: 1 },
 });
