@@ -15,19 +15,13 @@ export interface LotSteps {
   nextQty: string | null;
 }
 
-/** Returns the form for an allotment of an issue whose terms are unknown. */
-export function createLinkedTradeForm(
-  ipo: Pick<Ipo, 'id' | 'name'>,
-  buyDate: IsoDate,
-): TradeFormValues {
-  const symbol = ipo.name.slice(0, MAX_SYMBOL_LENGTH).trim();
-  return { ...createEmptyTradeForm(buyDate), kind: 'IPO', symbol, ipoId: ipo.id };
-}
-
 /** Returns the form for the minimum allotment of `ipo`. An unknown figure leaves its field empty. */
 export function createIpoTradeForm(ipo: Ipo, today: IsoDate): TradeFormValues {
   return {
-    ...createLinkedTradeForm(ipo, ipo.listingDate ?? today),
+    ...createEmptyTradeForm(ipo.listingDate ?? today),
+    kind: 'IPO',
+    symbol: ipo.name.slice(0, MAX_SYMBOL_LENGTH).trim(),
+    ipoId: ipo.id,
     qty: formatNumericField(ipo.lotSize === null ? null : getMinLots(ipo) * ipo.lotSize),
     buyPrice: formatRupeeField(getIssuePrice(ipo)),
   };

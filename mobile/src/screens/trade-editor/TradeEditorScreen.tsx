@@ -1,10 +1,4 @@
-import {
-  convertTradeToForm,
-  createEmptyTradeForm,
-  createIpoTradeForm,
-  createLinkedTradeForm,
-  type TradeFormValues,
-} from '@lotbook/core';
+import { convertTradeToForm, createEmptyTradeForm, createIpoTradeForm } from '@lotbook/core';
 import { useRef, type ReactNode } from 'react';
 
 import { IconButton } from '../../components/IconButton';
@@ -20,21 +14,12 @@ import type { TradeActions } from './useTradeActions';
 
 function NewTradeEditor({ ipoId, date }: RootStackParamList['TradeEditor']): ReactNode {
   const today = useToday();
-  const { ipo, name } = useLinkedIpo(ipoId ?? null);
+  const { ipo } = useLinkedIpo(ipoId ?? null);
   const defaultDate = date !== undefined && date < today ? date : today;
-
-  function createInitialValues(): TradeFormValues {
-    if (ipo !== undefined) return createIpoTradeForm(ipo, today);
-    if (ipoId !== undefined) return createLinkedTradeForm({ id: ipoId, name: name ?? '' }, today);
-    return createEmptyTradeForm(defaultDate);
-  }
-
+  const initialValues =
+    ipo === undefined ? createEmptyTradeForm(defaultDate) : createIpoTradeForm(ipo, today);
   return (
-    <TradeEditor
-      existingTrade={null}
-      initialValues={createInitialValues()}
-      defaultSellDate={defaultDate}
-    />
+    <TradeEditor existingTrade={null} initialValues={initialValues} defaultSellDate={defaultDate} />
   );
 }
 
