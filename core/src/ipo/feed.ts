@@ -29,9 +29,11 @@ export function parseFeed(body: unknown, cachedIpos: readonly Ipo[]): Feed | nul
   const feedBody = feedBodySchema.safeParse(body).data;
   if (feedBody === undefined) return null;
 
+  // Compiling takes less time than it saves on one feed.
+  const recordSchema = z.compile(ipoSchema);
   const iposById = new Map<string, Ipo>();
   for (const record of feedBody.ipos) {
-    const ipo = ipoSchema.safeParse(record).data ?? findCachedIpo(record, cachedIpos);
+    const ipo = recordSchema.safeParse(record).data ?? findCachedIpo(record, cachedIpos);
     if (ipo !== undefined) iposById.set(ipo.id, ipo);
   }
   if (iposById.size === 0 && feedBody.ipos.length > 0) return null;

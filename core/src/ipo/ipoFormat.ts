@@ -18,7 +18,7 @@ export const IPO_STATUS_LABELS: Record<IpoStatus, string> = {
 };
 
 /** Returns the label of `status`, unless the issue is withdrawn or postponed. */
-export function formatIpoStatus(ipo: Ipo, status: IpoStatus): string {
+function formatIpoStatus(ipo: Ipo, status: IpoStatus): string {
   if (ipo.issueState === 'WITHDRAWN') return 'Withdrawn';
   if (ipo.issueState === 'POSTPONED') return 'Postponed';
   return IPO_STATUS_LABELS[status];

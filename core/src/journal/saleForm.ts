@@ -13,7 +13,7 @@ import {
   NUMERIC_FIELD_SCHEMAS,
 } from './tradeForm';
 import {
-  CROSS_FIELD_TRADE_RULES,
+  CROSS_FIELD_FORM_CHECKS,
   MAX_LEG_RUPEES,
   tradeFieldsSchema,
   type Trade,
@@ -32,7 +32,7 @@ export interface SalePreview {
 const PORTION_PERCENTS = [25, 50, 75, 100];
 
 const { shape } = tradeFieldsSchema;
-const soldPartSchema = tradeFieldsSchema.check(...CROSS_FIELD_TRADE_RULES);
+const soldPartSchema = tradeFieldsSchema.check(...CROSS_FIELD_FORM_CHECKS);
 
 function createSplitFieldSchemas(
   position: Trade,

@@ -5,7 +5,7 @@ import { getChargeRates, type ChargeRates, type ChargeSettings } from './chargeS
 import { formatRupeeField } from './formatRupeeField';
 import { createNumericFieldSchema, formatNumericField } from './numericField';
 import {
-  CROSS_FIELD_TRADE_RULES,
+  CROSS_FIELD_FORM_CHECKS,
   tradeFieldsSchema,
   type Trade,
   type TradeFields,
@@ -44,7 +44,7 @@ export function createSellDateSchema(today: IsoDate): z.ZodType<IsoDate, IsoDate
 export function createTradeFormSchema(today: IsoDate): z.ZodType<TradeFields, TradeFormValues> {
   return tradeFieldsSchema
     .extend({ ...NUMERIC_FIELD_SCHEMAS, sellDate: createSellDateSchema(today).nullable() })
-    .check(...CROSS_FIELD_TRADE_RULES);
+    .check(...CROSS_FIELD_FORM_CHECKS);
 }
 
 /** Returns "" for 0, which is how a blank brokerage field is read. */

@@ -56,90 +56,102 @@ export const tradeFieldsSchema = z.object({
 
 export type TradeFields = z.infer<typeof tradeFieldsSchema>;
 
-/** Reports `message` on `field`. The rule is skipped while `field` or `operandField` is invalid. */
-function defineRule(
-  field: keyof TradeFields,
-  message: string,
-  isSatisfied: (trade: TradeFields) => boolean,
-  operandField = field,
-): z.core.$ZodCheck<TradeFields> {
-  return z.refine(isSatisfied, {
-    path: [field],
-    error: message,
-    // By default zod skips an object's refinements once any field is invalid.
-    when: ({ issues }) =>
-      issues.every(
-        ({ path }) => path !== undefined && path[0] !== field && path[0] !== operandField,
-      ),
-  });
+interface CrossFieldRule {
+  /** Receives `message`. */
+  field: keyof TradeFields;
+  /** Another field that must be valid for the rule to apply. */
+  operandField?: keyof TradeFields;
+  message: string;
+  isSatisfied: (trade: TradeFields) => boolean;
 }
 
 function exceedsLegLimit(priceRupees: number | null, qty: number): boolean {
   return priceRupees !== null && priceRupees * qty > MAX_LEG_RUPEES;
 }
 
-export const CROSS_FIELD_TRADE_RULES = [
-  defineRule(
-    'sellPrice',
-    'Enter the sell price, or clear the sell date',
-    ({ sellPrice, sellDate }) => sellPrice !== null || sellDate === null,
-  ),
-  defineRule(
-    'sellDate',
-    'Choose the sell date',
-    ({ sellPrice, sellDate }) => sellDate !== null || sellPrice === null,
-  ),
-  defineRule(
-    'sellDate',
-    'An intraday trade must be sold on its buy date',
-    ({ tradeType, buyDate, sellDate }) => tradeType !== 'INTRADAY' || sellDate === buyDate,
-  ),
-  defineRule(
-    'sellDate',
-    'Sell date can’t be before the buy date',
-    ({ buyDate, sellDate }) => sellDate === null || sellDate >= buyDate,
-    'buyDate',
-  ),
-  defineRule(
-    'side',
-    'Only an intraday stock trade can be short',
-    ({ side, kind, tradeType }) =>
+const CROSS_FIELD_RULES: CrossFieldRule[] = [
+  {
+    field: 'sellPrice',
+    message: 'Enter the sell price, or clear the sell date',
+    isSatisfied: ({ sellPrice, sellDate }) => sellPrice !== null || sellDate === null,
+  },
+  {
+    field: 'sellDate',
+    message: 'Choose the sell date',
+    isSatisfied: ({ sellPrice, sellDate }) => sellDate !== null || sellPrice === null,
+  },
+  {
+    field: 'sellDate',
+    message: 'An intraday trade must be sold on its buy date',
+    isSatisfied: ({ tradeType, buyDate, sellDate }) =>
+      tradeType !== 'INTRADAY' || sellDate === buyDate,
+  },
+  {
+    field: 'sellDate',
+    operandField: 'buyDate',
+    message: 'Sell date can’t be before the buy date',
+    isSatisfied: ({ buyDate, sellDate }) => sellDate === null || sellDate >= buyDate,
+  },
+  {
+    field: 'side',
+    message: 'Only an intraday stock trade can be short',
+    isSatisfied: ({ side, kind, tradeType }) =>
       side === 'LONG' || (kind === 'STOCK' && tradeType === 'INTRADAY'),
-  ),
-  defineRule(
-    'buyPrice',
-    'Buy value can be at most ₹100 crore',
-    ({ buyPrice, qty }) => !exceedsLegLimit(buyPrice, qty),
-    'qty',
-  ),
-  defineRule(
-    'sellPrice',
-    'Sell value can be at most ₹100 crore',
-    ({ sellPrice, qty }) => !exceedsLegLimit(sellPrice, qty),
-    'qty',
-  ),
+  },
+  {
+    field: 'buyPrice',
+    operandField: 'qty',
+    message: 'Buy value can be at most ₹100 crore',
+    isSatisfied: ({ buyPrice, qty }) => !exceedsLegLimit(buyPrice, qty),
+  },
+  {
+    field: 'sellPrice',
+    operandField: 'qty',
+    message: 'Sell value can be at most ₹100 crore',
+    isSatisfied: ({ sellPrice, qty }) => !exceedsLegLimit(sellPrice, qty),
+  },
 ];
+
+/** For forms, which report every problem at once. By default one invalid field skips all refinements. */
+export const CROSS_FIELD_FORM_CHECKS = CROSS_FIELD_RULES.map(
+  ({ field, operandField = field, message, isSatisfied }) =>
+    z.refine<TradeFields>(isSatisfied, {
+      path: [field],
+      error: message,
+      when: ({ issues }) =>
+        issues.every(
+          ({ path }) => path !== undefined && path[0] !== field && path[0] !== operandField,
+        ),
+    }),
+);
+
+const CROSS_FIELD_CHECKS = CROSS_FIELD_RULES.map(({ field, message, isSatisfied }) =>
+  z.refine<TradeFields>(isSatisfied, { path: [field], error: message }),
+);
 
 /** `qty` shares of the tradebook fill that `key` identifies. One fill can span several trades. */
 const fillReferenceSchema = z.object({ key: z.string(), qty: z.int().positive() });
 
-export const tradeSchema = tradeFieldsSchema
-  .extend({
-    id: z.string().min(1),
-    /** The rates in force when the trade closed. Null while it is open. */
-    chargeSettings: chargeRatesSchema.nullable(),
-    /** Purchases in time order, then sales. Empty unless the trade came from a tradebook. */
-    fills: z.array(fillReferenceSchema),
-    /** The ID of the open position of which this trade is a sold part. */
-    splitFromId: z.string().optional(),
-    createdAt: z.iso.datetime(),
-    updatedAt: z.iso.datetime(),
-  })
-  .check(...CROSS_FIELD_TRADE_RULES)
-  .refine(({ sellDate, chargeSettings }) => sellDate === null || chargeSettings !== null, {
-    path: ['chargeSettings'],
-    error: 'chargeSettings must not be null when sellDate is set',
-  });
+/** Compiled, because launch validates every stored trade. */
+export const tradeSchema = z.compile(
+  tradeFieldsSchema
+    .extend({
+      id: z.string().min(1),
+      /** The rates in force when the trade closed. Null while it is open. */
+      chargeSettings: chargeRatesSchema.nullable(),
+      /** Purchases in time order, then sales. Empty unless the trade came from a tradebook. */
+      fills: z.array(fillReferenceSchema),
+      /** The ID of the open position of which this trade is a sold part. */
+      splitFromId: z.string().optional(),
+      createdAt: z.iso.datetime(),
+      updatedAt: z.iso.datetime(),
+    })
+    .check(...CROSS_FIELD_CHECKS)
+    .refine(({ sellDate, chargeSettings }) => sellDate === null || chargeSettings !== null, {
+      path: ['chargeSettings'],
+      error: 'chargeSettings must not be null when sellDate is set',
+    }),
+);
 
 export type Trade = z.infer<typeof tradeSchema>;
 export type TradeKind = Trade['kind'];

@@ -1,6 +1,6 @@
 export const PAISE_PER_RUPEE = 100;
-export const MICRO_RUPEES_PER_RUPEE = 1_000_000;
-export const MICRO_RUPEES_PER_PAISA = MICRO_RUPEES_PER_RUPEE / PAISE_PER_RUPEE;
+const MICRO_RUPEES_PER_RUPEE = 1_000_000;
+const MICRO_RUPEES_PER_PAISA = MICRO_RUPEES_PER_RUPEE / PAISE_PER_RUPEE;
 export const LAKH = 100_000;
 export const CRORE = 100 * LAKH;
 
@@ -23,7 +23,7 @@ export function scaleInteger(value: number, numerator: number, denominator: numb
 }
 
 /** Exact for `rupees` with at most 6 decimals. */
-export function convertRupeesToMicroRupees(rupees: number): number {
+function convertRupeesToMicroRupees(rupees: number): number {
   return Math.round(rupees * MICRO_RUPEES_PER_RUPEE);
 }
 

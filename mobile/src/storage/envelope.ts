@@ -12,7 +12,7 @@ export type DecodeResult<Value> =
   | { status: 'corrupt'; text: string }
   | { status: 'newerVersion' };
 
-const envelopeSchema = z.object({ version: z.int(), value: z.unknown() });
+const envelopeSchema = z.compile(z.object({ version: z.int(), value: z.unknown() }));
 
 export function encodeValue(value: unknown): string {
   return JSON.stringify({ version: STORAGE_SCHEMA_VERSION, value });
