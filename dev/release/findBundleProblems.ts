@@ -1,6 +1,6 @@
 import type { ReleaseBundle } from './exportBundles';
 
-const MAX_BYTECODE_BYTES = 6_500_000;
+export const MAX_BYTECODE_BYTES = 6_500_000;
 const PRODUCTION_ENTRY_PATH = '/mobile/index.ts';
 
 const DEVELOPMENT_PATH_PATTERNS = [

@@ -2,6 +2,6 @@ import type { Services } from '../services/Services';
 import type { Toast } from './toastStore';
 
 export interface StoreDependencies {
-  services: Services;
+  services: Pick<Services, 'clock' | 'feedClient' | 'generateUuid' | 'logError' | 'storage'>;
   showToast: (toast: Toast) => void;
 }

@@ -60,8 +60,10 @@ export function createJournalStore(dependencies: StoreDependencies): StoreApi<Jo
     function applyTradeBatch(batch: TradeBatch): Promise<boolean> {
       return queue.runWrite(async () => {
         const records = applyBatchToRecords(get(), batch);
-        if (records.tradesById.size > MAX_TRADE_COUNT)
+        const isGrowing = records.tradesById.size > get().tradesById.size;
+        if (isGrowing && records.tradesById.size > MAX_TRADE_COUNT) {
           throw new WriteRefusedError(JOURNAL_FULL_MESSAGE);
+        }
         await repository.applyTradeBatch(batch);
         set({ ...records, dayIndex: applyTradeChanges(get().dayIndex, batch) });
       });

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { Services } from '../services/Services';
 import type { StoreDependencies } from './StoreDependencies';
 
 /** The permission to show notifications. */
@@ -15,7 +16,7 @@ export interface PermissionState {
 export function createPermissionStore({
   services,
   showToast,
-}: StoreDependencies): StoreApi<PermissionState> {
+}: StoreDependencies & { services: Services }): StoreApi<PermissionState> {
   const { linkOpener, logError, notifier } = services;
   let pendingRequest: Promise<void> | null = null;
   // Android still reports `canAskAgain` on the foreground event that follows its first refusal.
