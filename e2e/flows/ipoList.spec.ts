@@ -1,6 +1,19 @@
 import { expect, test } from '../support/fixtures';
 import { waitForStoredKey } from '../support/waitForStoredKey';
 
+test('acceptance check 1: a fresh install lists IPOs, with an empty watchlist and journal', async ({
+  page,
+  launchApp,
+}) => {
+  await launchApp();
+
+  await expect(page.getByText('Kaveri Grid Systems')).toBeVisible();
+  await page.getByRole('tab', { name: 'Watchlist' }).click();
+  await expect(page.getByText('Star an IPO to follow it')).toBeVisible();
+  await page.getByRole('tab', { name: 'Journal' }).click();
+  await expect(page.getByText('Log your first trade')).toBeVisible();
+});
+
 test('acceptance check 2: selecting SME leaves only SME cards', async ({ page, launchApp }) => {
   await launchApp();
   await expect(page.getByRole('button', { name: /Mainboard Issue/ }).first()).toBeVisible();

@@ -1,12 +1,13 @@
 import { DEFAULT_PREFS, serializeBackup } from '@lotbook/core';
 import { buildBackup } from '@lotbook/core/test/buildBackup';
 import { buildOpenTrade, buildTrade } from '@lotbook/core/test/buildTrade';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { pressByRole, renderApp } from '../../../test/appDriver';
 import { buildPickedFile } from '../../../test/buildPickedFile';
 import { createTestServices } from '../../../test/createTestServices';
 import { seedJournal } from '../../../test/seedJournal';
+import { setSwitch } from '../../../test/switchDriver';
 
 const trades = [buildTrade({ brokerage: 20, taxOverride: 5 }), buildOpenTrade({ id: 'open' })];
 const dayNotes = [{ date: '2027-01-12', text: 'Waited.', updatedAt: '2027-01-12T10:00:00.000Z' }];
@@ -60,7 +61,7 @@ describe('a backup restored on a new phone', () => {
     await pressByRole('button', 'Back');
     await pressByRole('tab', 'Journal');
 
-    expect(screen.getByRole('button', { name: /13 Jan.*\+₹75\.00/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /13 Jan 2027, \+₹75\.00/ })).toBeOnTheScreen();
   });
 });
 
@@ -82,11 +83,7 @@ it.each([
       buildPickedFile('backup.json', darkThemeBackupText),
     );
 
-    fireEvent(
-      screen.getByRole('switch', { name: 'Replace my settings' }),
-      'valueChange',
-      shouldReplaceSettings,
-    );
+    await setSwitch('Replace my settings', shouldReplaceSettings);
     await pressByRole('button', 'Restore');
 
     expect(services.systemUi.applyTheme.mock.lastCall[0]).toBe(expected);

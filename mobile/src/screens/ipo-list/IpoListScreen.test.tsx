@@ -15,6 +15,18 @@ import { createTestServices } from '../../../test/createTestServices';
 const mainboardIpo = buildIpo();
 const smeIpo = buildIpo({ id: 'nilgiri', name: 'Nilgiri Cold Chain', board: 'SME' });
 
+it.each([
+  ['IPOs', 'Kaveri Grid Systems'],
+  ['Watchlist', 'Star an IPO to follow it'],
+  ['Journal', 'Log your first trade'],
+])('acceptance check 1: on a fresh install, %s shows "%s"', async (tabName, expected) => {
+  await renderApp();
+
+  await pressByRole('tab', tabName);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
 it('acceptance check 2: selecting SME leaves only SME cards', async () => {
   await renderApp(createTestServices({ ipos: [mainboardIpo, smeIpo] }));
 
