@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { TopicRow } from '../more/TopicRow';
+import { TopicRow } from '../../components/TopicRow';
 
 export function PrivacySection(): ReactNode {
   return (

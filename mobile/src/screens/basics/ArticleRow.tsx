@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Icon } from '../../components/Icon';
+import { TopicRow } from '../../components/TopicRow';
 import { Touchable } from '../../components/Touchable';
-import { TopicRow } from '../more/TopicRow';
 import type { Article } from './Article';
 
 interface ArticleRowProps {

@@ -2,7 +2,7 @@ import { findJournalDay, formatPnl, formatRupeesAndPaise, type IsoDate } from '@
 import type { ReactNode } from 'react';
 
 import { Card } from '../../components/Card';
-import { EmptyCard } from '../../components/journal/EmptyCard';
+import { EmptyCard } from '../../components/EmptyCard';
 import { FigureRow } from '../../components/journal/FigureRow';
 import { NetHeadline } from '../../components/journal/NetHeadline';
 import { useJournalStore } from '../../stores/storeHooks';

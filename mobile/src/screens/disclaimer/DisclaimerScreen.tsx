@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
 import { StackHeader } from '../../components/StackHeader';
-import { TopicRow } from '../more/TopicRow';
+import { TopicRow } from '../../components/TopicRow';
 
 export function DisclaimerScreen(): ReactNode {
   return (

@@ -1,15 +1,13 @@
 import type { IpoListItem } from '@lotbook/core';
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { FeedRefreshControl } from '../../components/ipo/FeedRefreshControl';
+import { VirtualList } from '../../components/VirtualList';
 import { SCREEN_PADDING } from '../../theme/metrics';
 import { IpoCard } from './IpoCard';
-
-/** By default FlashList would scroll a newly added first card out of view. */
-const SCROLL_ANCHORING = { disabled: true };
 
 interface IpoCardListProps {
   items: readonly IpoListItem[];
@@ -39,12 +37,11 @@ export function IpoCardList({ items, emptyState }: IpoCardListProps): ReactNode 
     );
   }
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={items}
       renderItem={renderCard}
       keyExtractor={getIpoId}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       refreshControl={<FeedRefreshControl />}
       contentContainerStyle={styles.content}
     />

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { EmptyCard } from '../../components/journal/EmptyCard';
+import { EmptyCard } from '../../components/EmptyCard';
 import { SCREEN_PADDING } from '../../theme/metrics';
 import type { JournalTab } from './useJournalEntries';
 

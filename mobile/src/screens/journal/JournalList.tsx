@@ -1,6 +1,6 @@
 import { formatShortDate } from '@lotbook/core';
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import {
   useEffect,
   useEffectEvent,
@@ -14,14 +14,12 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { CardRow } from '../../components/CardRow';
 import { ADD_BUTTON_CLEARANCE } from '../../components/journal/AddTradeButton';
 import { TradeRow } from '../../components/journal/TradeRow';
+import { VirtualList } from '../../components/VirtualList';
 import { useToday } from '../../stores/storeHooks';
 import { SCREEN_PADDING } from '../../theme/metrics';
 import { DayNoteRow } from './DayNoteRow';
 import { ListToolbar, type ListToolbarProps } from './ListToolbar';
 import type { JournalEntry } from './useJournalEntries';
-
-/** By default FlashList would follow a surviving row whenever a search changes `entries`. */
-const SCROLL_ANCHORING = { disabled: true };
 
 interface JournalListProps {
   overview: ReactNode;
@@ -84,7 +82,7 @@ export function JournalList({
       onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
       style={styles.viewport}
     >
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={entries}
         renderItem={renderEntry}
@@ -100,7 +98,6 @@ export function JournalList({
         ListEmptyComponent={emptyState}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={() => Keyboard.dismiss()}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
         contentContainerStyle={{ minHeight, paddingBottom: ADD_BUTTON_CLEARANCE }}
       />
     </View>

@@ -1,5 +1,5 @@
 import { formatNumber, searchIpos, type Ipo, type IpoSearchResult } from '@lotbook/core';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Text } from '../../components/Text';
 import { useBottomInset } from '../../components/useBottomInset';
+import { VirtualList } from '../../components/VirtualList';
 import { SCREEN_PADDING, SPACING } from '../../theme/metrics';
 import { SearchResultRow } from './SearchResultRow';
 
@@ -47,7 +48,7 @@ export function SearchResults({
     );
   }
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={results}
       keyExtractor={({ ipo }) => ipo.id}
@@ -69,7 +70,6 @@ export function SearchResults({
       }
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         paddingHorizontal: SCREEN_PADDING,
         paddingBottom: bottomInset + SPACING.lg,

@@ -1,6 +1,6 @@
 import { listWatchlistEntries, type WatchlistEntry, type WatchlistSortOrder } from '@lotbook/core';
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { NotificationNotice } from '../../components/reminders/NotificationNotic
 import type { NotificationBlocker } from '../../components/reminders/useReminderBlocker';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { SelectionOption } from '../../components/SelectionProps';
+import { VirtualList } from '../../components/VirtualList';
 import { useFeedStore, useNowMs, useWatchlistStore } from '../../stores/storeHooks';
 import { SCREEN_PADDING, SPACING } from '../../theme/metrics';
 import { WatchlistRow } from './WatchlistRow';
@@ -17,9 +18,6 @@ const SORT_OPTIONS: SelectionOption<WatchlistSortOrder>[] = [
   { value: 'recentlyAdded', label: 'Recently added' },
   { value: 'closingDate', label: 'Closing date' },
 ];
-
-/** By default FlashList would scroll a newly added first row out of view. */
-const SCROLL_ANCHORING = { disabled: true };
 
 function renderRow({ item: entry }: { item: WatchlistEntry }): ReactElement {
   return <WatchlistRow {...entry} />;
@@ -53,14 +51,13 @@ export function WatchlistRows({ blocker }: { blocker: NotificationBlocker | null
         />
         {blocker && <NotificationNotice blocker={blocker} />}
       </View>
-      <FlashList
+      <VirtualList
         // A new key resets the scroll position.
         key={sortOrder}
         ref={listRef}
         data={entries}
         renderItem={renderRow}
         keyExtractor={getIpoId}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
         refreshControl={<FeedRefreshControl />}
       />
     </>

@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '../../../components/Card';
+import { EmptyCard } from '../../../components/EmptyCard';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { DetailProps } from '../DetailProps';
-import { NoticeCard } from '../NoticeCard';
 import { BulletList } from './BulletList';
 
 const COLLAPSED_LINE_COUNT = 3;
@@ -53,7 +53,7 @@ export function AboutSection({ ipo, status }: DetailProps): ReactNode {
           <BulletList title="Risks" items={risks} icon="alert-circle-outline" iconColor="warning" />
         </Card>
       ) : (
-        <NoticeCard
+        <EmptyCard
           icon="business-outline"
           title={status === 'UPCOMING' ? 'Awaiting the company profile' : 'No company profile'}
           hint="The prospectus describes the business, its strengths and its risks."

@@ -10,13 +10,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
+import { EmptyCard } from '../../../components/EmptyCard';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { useToday } from '../../../stores/storeHooks';
 import { SPACING } from '../../../theme/metrics';
 import { ArticleLink } from '../ArticleLink';
 import type { DetailProps } from '../DetailProps';
-import { NoticeCard } from '../NoticeCard';
 import { AllotmentChancePanel } from './AllotmentChancePanel';
 import { CategoryBars } from './CategoryBars';
 import { DayBars } from './DayBars';
@@ -30,7 +30,7 @@ function SubscriptionCard({ ipo, status }: DetailProps): ReactNode {
   if (total === null && subscriptions.length === 0 && days.length === 0) {
     const isAwaited = isBeforeClose(status);
     return (
-      <NoticeCard
+      <EmptyCard
         icon="bar-chart-outline"
         title={isAwaited ? 'Awaiting the first figures' : 'No subscription figures'}
         hint={

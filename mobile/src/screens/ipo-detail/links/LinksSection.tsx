@@ -1,12 +1,12 @@
 import { listOfficialLinks, type Ipo, type OfficialLinkType } from '@lotbook/core';
 import type { ReactNode } from 'react';
 
+import { EmptyCard } from '../../../components/EmptyCard';
 import type { IconName } from '../../../components/Icon';
 import { LinkRow } from '../../../components/LinkRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
-import { NoticeCard } from '../NoticeCard';
 import { useOpenLink } from './useOpenLink';
 
 const LINK_ROWS: Record<OfficialLinkType, { icon: IconName; title: string }> = {
@@ -22,7 +22,7 @@ export function LinksSection({ ipo }: { ipo: Ipo }): ReactNode {
   return (
     <Section title="Official links">
       {links.length === 0 ? (
-        <NoticeCard
+        <EmptyCard
           icon="link-outline"
           title="No official links"
           hint="Look for the prospectus on the SEBI, NSE or BSE website."

@@ -1,12 +1,12 @@
 import { formatNumber, formatRupees, hasAllotment, listCategoryLimits } from '@lotbook/core';
 import type { ReactNode } from 'react';
 
+import { EmptyCard } from '../../../components/EmptyCard';
 import { Section } from '../../../components/Section';
 import { ArticleLink } from '../ArticleLink';
 import type { DetailProps } from '../DetailProps';
 import { FigureTable } from '../FigureTable';
 import { LogTradeButton } from '../LogTradeButton';
-import { NoticeCard } from '../NoticeCard';
 import { BidCalculator } from './BidCalculator';
 
 const TABLE_HEADER = { label: 'Category', cells: ['Lots', 'Shares', 'Amount'] };
@@ -32,7 +32,7 @@ export function LotsSections({ ipo, status }: DetailProps): ReactNode {
         {hasTerms ? (
           <BidCalculator ipo={ipo} limits={limits} />
         ) : (
-          <NoticeCard
+          <EmptyCard
             icon="calculator-outline"
             title="Price band or lot size TBA"
             hint="The category limits and the calculator appear once both are known."

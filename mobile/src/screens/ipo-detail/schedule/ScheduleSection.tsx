@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
+import { EmptyCard } from '../../../components/EmptyCard';
 import { Section } from '../../../components/Section';
 import { StatRow } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
@@ -21,7 +22,6 @@ import { useNowMs } from '../../../stores/storeHooks';
 import { SPACING } from '../../../theme/metrics';
 import { ArticleLink } from '../ArticleLink';
 import type { DetailProps } from '../DetailProps';
-import { NoticeCard } from '../NoticeCard';
 import { ScheduleRow } from './ScheduleRow';
 
 /** The article on what happens next. */
@@ -39,7 +39,7 @@ function MissingSchedule({ ipo, today }: { ipo: Ipo; today: IsoDate }): ReactNod
       const dates = formatBiddingDates(ipo, today);
       const subject = dates === null ? 'The offer' : `The offer of ${dates}`;
       return (
-        <NoticeCard
+        <EmptyCard
           icon="close-circle-outline"
           tone="negative"
           title="This issue was withdrawn"
@@ -49,7 +49,7 @@ function MissingSchedule({ ipo, today }: { ipo: Ipo; today: IsoDate }): ReactNod
     }
     case 'POSTPONED':
       return (
-        <NoticeCard
+        <EmptyCard
           icon="pause-circle-outline"
           tone="warning"
           title="This issue is postponed"
@@ -58,7 +58,7 @@ function MissingSchedule({ ipo, today }: { ipo: Ipo; today: IsoDate }): ReactNod
       );
     case 'ACTIVE':
       return (
-        <NoticeCard
+        <EmptyCard
           icon="calendar-outline"
           title="Dates TBA"
           hint="The schedule appears here once the company announces it."

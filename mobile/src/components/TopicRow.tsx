@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
-import { Text } from '../../components/Text';
-import type { Tone } from '../../theme/colors';
-import { SPACING } from '../../theme/metrics';
+import type { Tone } from '../theme/colors';
+import { SPACING } from '../theme/metrics';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
 
 interface TopicRowProps extends PropsWithChildren {
   icon: IconName;
