@@ -1,13 +1,12 @@
 import { useCallback, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAwareScrollView,
-  KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
 import { SCREEN_PADDING, SPACING } from '../theme/metrics';
-import { createStylesHook } from '../theme/themeHooks';
+import { ScreenFooter } from './ScreenFooter';
 import { ScrollToViewContext } from './ScrollToViewContext';
 import { useBottomInset } from './useBottomInset';
 
@@ -22,7 +21,6 @@ interface ScrollContentProps extends PropsWithChildren {
 
 /** The scrolling body of a screen. It keeps the focused field and `footer` clear of the keyboard. */
 export function ScrollContent({ footer, contentStyle, children }: ScrollContentProps): ReactNode {
-  const styles = useStyles();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   const hasFooter = Boolean(footer);
@@ -50,24 +48,12 @@ export function ScrollContent({ footer, contentStyle, children }: ScrollContentP
           <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
         </View>
       </KeyboardAwareScrollView>
-      {hasFooter && (
-        <KeyboardStickyView
-          offset={{ opened: bottomInset }}
-          style={[styles.footer, { paddingBottom: bottomInset }]}
-        >
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={styles.footerContent}
-          >
-            {footer}
-          </View>
-        </KeyboardStickyView>
-      )}
+      {hasFooter && <ScreenFooter onHeightChange={setFooterHeight}>{footer}</ScreenFooter>}
     </>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   scrollView: { flex: 1 },
   container: { flexGrow: 1 },
   content: {
@@ -77,14 +63,4 @@ const useStyles = createStylesHook((colors) => ({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.xl,
   },
-  footer: {
-    backgroundColor: colors.surfaceBase,
-    borderTopWidth: 1,
-    borderColor: colors.borderSubtle,
-  },
-  footerContent: {
-    gap: SPACING.sm,
-    paddingHorizontal: SCREEN_PADDING,
-    paddingVertical: SPACING.md,
-  },
-}));
+});

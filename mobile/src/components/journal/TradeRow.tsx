@@ -12,7 +12,7 @@ import {
   type Trade,
 } from '@lotbook/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '../../navigation/routes';
 import { getSignColor, type ColorToken } from '../../theme/colors';
@@ -26,9 +26,11 @@ interface TradeRowProps {
   trade: Trade;
   /** Follows the trade's category, such as its date or its quantity. */
   detail: string;
+  /** For a trade that is not stored yet, which the editor cannot open. */
+  isReadOnly?: boolean;
 }
 
-interface TradeFigures {
+interface RowFigures {
   amountText: string;
   amountColor: ColorToken;
   pricesText: string;
@@ -44,7 +46,7 @@ function getCategoryLabel({ kind, side, tradeType }: Trade, isAbbreviated: boole
 }
 
 /** Returns the cost of an open position, or the net P&L and the entry and exit of a closed trade. */
-function getFigures(trade: Trade): TradeFigures {
+function getRowFigures(trade: Trade): RowFigures {
   if (!isClosedTrade(trade)) {
     return {
       amountText: formatRupeesAndPaise(calculateValuePaise(trade.buyPrice, trade.qty)),
@@ -62,18 +64,21 @@ function getFigures(trade: Trade): TradeFigures {
   };
 }
 
-export function TradeRow({ trade, detail }: TradeRowProps): ReactNode {
+export function TradeRow({ trade, detail, isReadOnly = false }: TradeRowProps): ReactNode {
   const navigation = useAppNavigation();
   const isNarrowScreen = useIsNarrowScreen();
-  const { amountText, amountColor, pricesText } = getFigures(trade);
+  const { amountText, amountColor, pricesText } = getRowFigures(trade);
   const description = `${getCategoryLabel(trade, isNarrowScreen)} · ${detail}`;
+  const label = [trade.symbol, amountText, description, pricesText].join(', ');
 
-  return (
-    <Touchable
-      aria-label={[trade.symbol, amountText, description, pricesText].join(', ')}
-      onPress={() => navigation.navigate('TradeEditor', { tradeId: trade.id })}
-      style={styles.row}
-    >
+  function openEditor(): void {
+    // iOS refocuses a field on return, and its keyboard would cover the Undo toast.
+    Keyboard.dismiss();
+    navigation.navigate('TradeEditor', { tradeId: trade.id });
+  }
+
+  const lines = (
+    <>
       <View style={styles.line}>
         <View style={styles.title}>
           <Text variant="bodyStrong" numberOfLines={2} style={styles.symbol}>
@@ -93,6 +98,15 @@ export function TradeRow({ trade, detail }: TradeRowProps): ReactNode {
           {pricesText}
         </Text>
       </View>
+    </>
+  );
+  return isReadOnly ? (
+    <View accessible role="group" aria-label={label} style={styles.row}>
+      {lines}
+    </View>
+  ) : (
+    <Touchable aria-label={label} onPress={openEditor} style={styles.row}>
+      {lines}
     </Touchable>
   );
 }

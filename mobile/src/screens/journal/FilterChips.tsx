@@ -1,27 +1,10 @@
-import {
-  TRADE_KIND_LABELS,
-  TRADE_KINDS,
-  TRADE_TYPE_LABELS,
-  TRADE_TYPES,
-  type TradeFilter,
-  type TradeKind,
-  type TradeType,
-} from '@lotbook/core';
+import type { TradeFilter, TradeKind, TradeType } from '@lotbook/core';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '../../components/ChipGroup';
-import type { SelectionOption } from '../../components/SelectionProps';
+import { KIND_OPTIONS, TYPE_OPTIONS } from '../../components/journal/tradeOptions';
 import { SCREEN_PADDING } from '../../theme/metrics';
-
-const KIND_OPTIONS: SelectionOption<TradeKind | 'ALL'>[] = [
-  { value: 'ALL', label: 'All kinds' },
-  ...TRADE_KINDS.map((value) => ({ value, label: TRADE_KIND_LABELS[value] })),
-];
-const TYPE_OPTIONS: SelectionOption<TradeType | 'ALL'>[] = [
-  { value: 'ALL', label: 'All types' },
-  ...TRADE_TYPES.map((value) => ({ value, label: TRADE_TYPE_LABELS[value] })),
-];
 
 interface FilterChipsProps {
   filter: TradeFilter;
@@ -37,15 +20,15 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
       keyboardShouldPersistTaps="handled"
     >
       <View style={styles.groups}>
-        <ChipGroup
+        <ChipGroup<TradeKind | 'ALL'>
           label="Kind"
-          options={KIND_OPTIONS}
+          options={[{ value: 'ALL', label: 'All kinds' }, ...KIND_OPTIONS]}
           value={filter.kind ?? 'ALL'}
           onChange={(value) => onChange({ ...filter, kind: value === 'ALL' ? null : value })}
         />
-        <ChipGroup
+        <ChipGroup<TradeType | 'ALL'>
           label="Type"
-          options={TYPE_OPTIONS}
+          options={[{ value: 'ALL', label: 'All types' }, ...TYPE_OPTIONS]}
           value={filter.tradeType ?? 'ALL'}
           onChange={(value) => onChange({ ...filter, tradeType: value === 'ALL' ? null : value })}
         />

@@ -15,8 +15,8 @@ import { Button } from '../../components/Button';
 import { useFormValues } from '../../components/form/useFormValues';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { ScrollContent } from '../../components/ScrollContent';
-import { TradeFormFooter } from '../../components/trade/TradeFormFooter';
-import { useTradeContext } from '../../components/trade/useTradeContext';
+import { TradeFormFooter } from '../../components/journal/TradeFormFooter';
+import { useTradeContext } from '../../components/journal/useTradeContext';
 import { useFormExit } from '../../navigation/useFormExit';
 import { useServices } from '../../services/ServicesContext';
 import {

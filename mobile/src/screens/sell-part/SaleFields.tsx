@@ -16,7 +16,7 @@ import { FormRupeeField } from '../../components/form/FormRupeeField';
 import { useFormValues } from '../../components/form/useFormValues';
 import { useSuggestedValue } from '../../components/form/useSuggestedValue';
 import { FormTextField } from '../../components/FormTextField';
-import { useBrokerFees } from '../../components/trade/useBrokerFees';
+import { useBrokerFees } from '../../components/journal/useBrokerFees';
 import { useToday } from '../../stores/storeHooks';
 import { SPACING } from '../../theme/metrics';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { JournalGuard } from '../../components/JournalGuard';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { TradeGuard } from '../../components/trade/TradeGuard';
+import { TradeGuard } from '../../components/journal/TradeGuard';
 import type { RootScreenProps } from '../../navigation/routes';
 import { SaleEditor } from './SaleEditor';
 

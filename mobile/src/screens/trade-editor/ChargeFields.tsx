@@ -5,7 +5,7 @@ import { FieldRow } from '../../components/form/FieldRow';
 import { FormRupeeField } from '../../components/form/FormRupeeField';
 import { useFormValues } from '../../components/form/useFormValues';
 import { useSuggestedValue } from '../../components/form/useSuggestedValue';
-import { useBrokerFees } from '../../components/trade/useBrokerFees';
+import { useBrokerFees } from '../../components/journal/useBrokerFees';
 import type { TradeForm } from './TradeForm';
 
 interface ChargeFieldsProps {

@@ -1,10 +1,4 @@
 import {
-  TRADE_KIND_LABELS,
-  TRADE_KINDS,
-  TRADE_SIDE_LABELS,
-  TRADE_SIDES,
-  TRADE_TYPE_LABELS,
-  TRADE_TYPES,
   type TradeFormValues,
   type TradeKind,
   type TradeSide,
@@ -17,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChipGroup } from '../../components/ChipGroup';
 import { FieldRow } from '../../components/form/FieldRow';
 import { FormTextField } from '../../components/FormTextField';
+import { KIND_OPTIONS, SIDE_OPTIONS, TYPE_OPTIONS } from '../../components/journal/tradeOptions';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../theme/metrics';
@@ -25,17 +20,13 @@ import { LotStepper } from './LotStepper';
 import type { TradeForm } from './TradeForm';
 import { useLinkedIpo } from './useLinkedIpo';
 
-const KIND_OPTIONS = TRADE_KINDS.map((value) => ({ value, label: TRADE_KIND_LABELS[value] }));
-const TYPE_OPTIONS = TRADE_TYPES.map((value) => ({ value, label: TRADE_TYPE_LABELS[value] }));
-const SIDE_OPTIONS = TRADE_SIDES.map((value) => ({ value, label: TRADE_SIDE_LABELS[value] }));
-
 interface PositionFieldsProps {
   form: TradeForm;
   /** The initial values of a new trade, which linking an IPO may replace. Null for a saved trade. */
   prefill: TradeFormValues | null;
 }
 
-/** What was traded, how and how much. The choices keep a short an intraday stock trade. */
+/** The kind, symbol, type, side and quantity. Each selection keeps a short an intraday stock trade. */
 export function PositionFields({ form, prefill }: PositionFieldsProps): ReactNode {
   const { control, setValue, setFocus } = form;
   const [kind, tradeType, side, ipoId] = useWatch({

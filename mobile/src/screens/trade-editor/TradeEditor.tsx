@@ -15,7 +15,7 @@ import { useFormValues } from '../../components/form/useFormValues';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { FormTextField } from '../../components/FormTextField';
 import { ScrollContent } from '../../components/ScrollContent';
-import { TradeFormFooter } from '../../components/trade/TradeFormFooter';
+import { TradeFormFooter } from '../../components/journal/TradeFormFooter';
 import { useChargeSettingsStore, useToday } from '../../stores/storeHooks';
 import { SPACING } from '../../theme/metrics';
 import { ChargeFields } from './ChargeFields';

@@ -5,7 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { JournalGuard } from '../../components/JournalGuard';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { TradeGuard } from '../../components/trade/TradeGuard';
+import { TradeGuard } from '../../components/journal/TradeGuard';
 import type { RootScreenProps, RootStackParamList } from '../../navigation/routes';
 import { useJournalStore, useToday } from '../../stores/storeHooks';
 import { TradeEditor } from './TradeEditor';

@@ -1,6 +1,6 @@
 import { convertFormToTrade, isClosedTrade, type Trade, type TradeFields } from '@lotbook/core';
 
-import { useTradeContext } from '../../components/trade/useTradeContext';
+import { useTradeContext } from '../../components/journal/useTradeContext';
 import { useAppNavigation } from '../../navigation/routes';
 import { useFormExit } from '../../navigation/useFormExit';
 import type { ConfirmationRequest } from '../../services/Services';

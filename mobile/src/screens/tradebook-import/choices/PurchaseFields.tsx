@@ -1,10 +1,4 @@
-import {
-  TRADE_KIND_LABELS,
-  TRADE_KINDS,
-  type IsoDate,
-  type ManualPurchase,
-  type ManualPurchaseFormValues,
-} from '@lotbook/core';
+import type { IsoDate, ManualPurchase, ManualPurchaseFormValues } from '@lotbook/core';
 import type { ReactNode } from 'react';
 import { Controller, type Control } from 'react-hook-form';
 
@@ -12,9 +6,8 @@ import { Card } from '../../../components/Card';
 import { FieldRow } from '../../../components/form/FieldRow';
 import { FormDateField } from '../../../components/form/FormDateField';
 import { FormRupeeField } from '../../../components/form/FormRupeeField';
+import { KIND_OPTIONS } from '../../../components/journal/tradeOptions';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-
-const KIND_OPTIONS = TRADE_KINDS.map((kind) => ({ value: kind, label: TRADE_KIND_LABELS[kind] }));
 
 interface PurchaseFieldsProps {
   control: Control<ManualPurchaseFormValues, unknown, ManualPurchase>;

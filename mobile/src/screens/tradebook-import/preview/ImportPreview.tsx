@@ -1,14 +1,14 @@
-import { summarizeImport, type ImportPlan, type Tradebook } from '@lotbook/core';
+import { formatDate, summarizeImport, type ImportPlan, type Tradebook } from '@lotbook/core';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardRow } from '../../../components/CardRow';
+import { TradeRow } from '../../../components/journal/TradeRow';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { SCREEN_PADDING, SPACING } from '../../../theme/metrics';
 import { ChoiceRow } from './ChoiceRow';
-import { PlannedTradeRow } from './PlannedTradeRow';
 import { PreviewFooter, type PreviewActions } from './PreviewFooter';
 import { PreviewHeader } from './PreviewHeader';
 import { buildPreviewItems, type ChoiceItem, type PreviewItem } from './previewItems';
@@ -50,7 +50,11 @@ export function ImportPreview({
     return (
       <CardRow isFirst={isFirst} isLast={isLast}>
         {row.type === 'trade' ? (
-          <PlannedTradeRow trade={row.trade} />
+          <TradeRow
+            trade={row.trade}
+            detail={formatDate(row.trade.sellDate ?? row.trade.buyDate, 'dayMonthYear')}
+            isReadOnly
+          />
         ) : (
           <ChoiceRow item={row} onPress={onEditItem} />
         )}

@@ -1,12 +1,9 @@
 import { formatCount, type ImportPlan, type ImportSummary } from '@lotbook/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { ScreenFooter } from '../../../components/ScreenFooter';
 import { Text } from '../../../components/Text';
-import { useBottomInset } from '../../../components/useBottomInset';
-import { SCREEN_PADDING, SPACING } from '../../../theme/metrics';
-import { createStylesHook } from '../../../theme/themeHooks';
 import { describeLeftOut } from '../describeLeftOut';
 
 export interface PreviewActions {
@@ -34,12 +31,10 @@ export function PreviewFooter({
   onConfirm,
   onRestart,
 }: PreviewFooterProps): ReactNode {
-  const styles = useStyles();
-  const bottomInset = useBottomInset();
   const leftOutText = describeLeftOut(summary);
   const confirmLabel = getConfirmLabel(plan);
   return (
-    <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}>
+    <ScreenFooter>
       {leftOutText !== null && (
         <Text aria-live="polite" variant="caption" color="warning" align="center">
           Leaves out {leftOutText}
@@ -55,17 +50,6 @@ export function PreviewFooter({
       ) : (
         <Button label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
       )}
-    </View>
+    </ScreenFooter>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  footer: {
-    gap: SPACING.sm,
-    paddingHorizontal: SCREEN_PADDING,
-    paddingTop: SPACING.md,
-    backgroundColor: colors.surfaceBase,
-    borderTopWidth: 1,
-    borderColor: colors.borderSubtle,
-  },
-}));
