@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getSignColor } from '../../theme/colors';
-import { TEXT_VARIANTS } from '../../theme/typography';
 import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
 import { Text } from '../Text';
 
 /** The number of display-size characters that fit across a card. */
 const MAX_DISPLAY_LENGTH = { regular: 16, narrow: 13 };
+const DISPLAY_LINE_HEIGHT = 42;
 
 export function NetHeadline({ label, netPaise }: { label: string; netPaise: number }): ReactNode {
   const netText = formatPnl(netPaise);
@@ -19,21 +19,23 @@ export function NetHeadline({ label, netPaise }: { label: string; netPaise: numb
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <Text
-        variant={netText.length > maxLength ? 'figureLarge' : 'figureDisplay'}
-        color={getSignColor(netPaise)}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        isCompact
-        style={styles.figure}
-      >
-        {netText}
-      </Text>
+      <View style={styles.line}>
+        {' '}
+        <Text
+          variant={netText.length > maxLength ? 'figureLarge' : 'figureDisplay'}
+          color={getSignColor(netPaise)}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          isCompact
+        >
+          {netText}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // One line height for both sizes keeps the chart still while it is scrubbed.
-  figure: { lineHeight: TEXT_VARIANTS.figureDisplay.lineHeight },
+  // One height for both sizes keeps the chart still while it is scrubbed.
+  line: { minHeight: DISPLAY_LINE_HEIGHT, justifyContent: 'center' },
 });
