@@ -20,8 +20,7 @@ export interface JournalRecords {
   dayNotesByDate: ReadonlyMap<IsoDate, DayNote>;
 }
 
-type JournalLoadResult =
-  { status: 'loaded'; records: JournalRecords; corruptCount: number } | { status: 'newerVersion' };
+type JournalLoadResult = { status: 'loaded'; records: JournalRecords } | { status: 'newerVersion' };
 
 /** Every method rejects if storage fails. Calls must not overlap. */
 interface JournalRepository {
@@ -29,6 +28,8 @@ interface JournalRepository {
   /** Stores all of `batch` or none of it, even if the app stops midway. */
   applyTradeBatch: (batch: TradeBatch) => Promise<void>;
   removeDayNote: (date: IsoDate) => Promise<void>;
+  /** Counts the records that could not be loaded and that no write has replaced since. */
+  countCorruptRecords: () => number;
 }
 
 const EMPTY_BATCH: TradeBatch = { savedTrades: [], deletedTradeIds: [] };
@@ -69,6 +70,7 @@ export function createJournalRepository(services: StorageServices): JournalRepos
   });
   const writeAheadLog = createChunkedRepository(services, 'tradeBatch', tradeBatchSchema);
   let loggedBatch: TradeBatch | null = null;
+  let isLogCorrupt = false;
 
   async function writeRecords(batch: TradeBatch): Promise<void> {
     await trades.removeRecords(batch.deletedTradeIds);
@@ -91,6 +93,7 @@ export function createJournalRepository(services: StorageServices): JournalRepos
       if (log.status === 'newerVersion') return log;
       if (storedTrades.status === 'newerVersion') return storedTrades;
       if (storedNotes.status === 'newerVersion') return storedNotes;
+      isLogCorrupt = log.status === 'corrupt';
 
       let records: JournalRecords = {
         tradesById: storedTrades.recordsById,
@@ -101,9 +104,7 @@ export function createJournalRepository(services: StorageServices): JournalRepos
         loggedBatch = log.value;
         await flushLog().catch(services.logError);
       }
-      const corruptCount =
-        storedTrades.corruptCount + storedNotes.corruptCount + (log.status === 'corrupt' ? 1 : 0);
-      return { status: 'loaded', records, corruptCount };
+      return { status: 'loaded', records };
     },
     async applyTradeBatch(batch) {
       await flushLog();
@@ -119,5 +120,7 @@ export function createJournalRepository(services: StorageServices): JournalRepos
       await flushLog();
       await dayNotes.removeRecords([date]);
     },
+    countCorruptRecords: () =>
+      trades.countCorruptRecords() + dayNotes.countCorruptRecords() + (isLogCorrupt ? 1 : 0),
   };
 }

@@ -8,8 +8,7 @@ import { listKeysWithPrefix } from './listKeysWithPrefix';
 const READ_PAGE_SIZE = 250;
 
 type RecordsLoadResult<StoredRecord> =
-  | { status: 'loaded'; recordsById: Map<string, StoredRecord>; corruptCount: number }
-  | { status: 'newerVersion' };
+  { status: 'loaded'; recordsById: Map<string, StoredRecord> } | { status: 'newerVersion' };
 
 interface RecordRepository<StoredRecord> {
   /** Rejects if a read fails. A corrupt record is counted and stays in storage. */
@@ -17,6 +16,7 @@ interface RecordRepository<StoredRecord> {
   /** Not atomic for more than one record. */
   saveRecords: (records: readonly StoredRecord[]) => Promise<void>;
   removeRecords: (ids: readonly string[]) => Promise<void>;
+  countCorruptRecords: () => number;
 }
 
 interface RecordRepositoryOptions<StoredRecord> {
@@ -46,7 +46,7 @@ export function createRecordRepository<StoredRecord>(
           if (result.status === 'loaded') recordsById.set(getId(result.value), result.value);
         }
       }
-      return { status: 'loaded', recordsById, corruptCount: corruptTextByKey.size };
+      return { status: 'loaded', recordsById };
     },
     async saveRecords(records) {
       const entries: [string, string][] = [];
@@ -57,9 +57,11 @@ export function createRecordRepository<StoredRecord>(
         entries.push([key, encodeValue(record)]);
       }
       if (entries.length > 0) await storage.multiSet(entries);
+      for (const [key] of entries) corruptTextByKey.delete(key);
     },
     async removeRecords(ids) {
       if (ids.length > 0) await storage.multiRemove(ids.map((id) => keyPrefix + id));
     },
+    countCorruptRecords: () => corruptTextByKey.size,
   };
 }

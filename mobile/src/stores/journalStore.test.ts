@@ -70,6 +70,14 @@ describe('with one corrupt record', () => {
 
     expect(services.storage.values.get('corrupt/trade/trade-1')).toBe('{"version":1,"va');
   });
+
+  it('stops counting it once a valid version replaces it', async () => {
+    const { journal } = await launchStores(await createCorruptedServices());
+
+    await journal.getState().saveTrade(buildTrade({ id: 'trade-1' }));
+
+    expect(journal.getState().corruptCount).toBe(0);
+  });
 });
 
 it.each([

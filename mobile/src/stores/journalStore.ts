@@ -26,7 +26,7 @@ const JOURNAL_FULL_MESSAGE = `Could not save. The journal holds at most ${format
 export interface JournalState extends JournalRecords {
   loadStatus: LoadStatus;
   dayIndex: DayIndex;
-  /** Records that could not be read at launch. They stay in storage. */
+  /** Records that could not be read at launch. They stay in storage until they are replaced. */
   corruptCount: number;
   loadJournal: () => Promise<void>;
   applyTradeBatch: (batch: TradeBatch) => Promise<boolean>;
@@ -45,10 +45,10 @@ export function createJournalStore(dependencies: StoreDependencies): StoreApi<Jo
       async readState() {
         const result = await repository.loadJournal();
         if (result.status === 'loaded') {
-          const { records, corruptCount } = result;
+          const { records } = result;
           set({
             ...records,
-            corruptCount,
+            corruptCount: repository.countCorruptRecords(),
             dayIndex: buildDayIndex([...records.tradesById.values()]),
           });
         }
@@ -65,7 +65,11 @@ export function createJournalStore(dependencies: StoreDependencies): StoreApi<Jo
           throw new WriteRefusedError(JOURNAL_FULL_MESSAGE);
         }
         await repository.applyTradeBatch(batch);
-        set({ ...records, dayIndex: applyTradeChanges(get().dayIndex, batch) });
+        set({
+          ...records,
+          corruptCount: repository.countCorruptRecords(),
+          dayIndex: applyTradeChanges(get().dayIndex, batch),
+        });
       });
     }
 
