@@ -1,13 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
-import { chooseFile } from '../support/chooseFile';
 import { expect, test } from '../support/fixtures';
-import { clickButton } from '../support/tradeForm';
-
-async function openBackupScreen(page) {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await clickButton(page, 'Backup and restore');
-}
+import { openBackupScreen } from '../support/journalSteps';
+import { chooseFile, clickButton } from '../support/pageSteps';
 
 async function downloadBackup(page) {
   const [download] = await Promise.all([

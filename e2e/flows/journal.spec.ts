@@ -4,7 +4,7 @@ import { addDaysToDate } from '@lotbook/core';
 import { buildOpenTrade, buildTrade } from '@lotbook/core/test/buildTrade';
 
 import { expect, test } from '../support/fixtures';
-import { openJournal } from '../support/openJournal';
+import { openJournal } from '../support/journalSteps';
 import { pressCalendarDate } from '../support/pickDate';
 
 const CHARGES = { brokerage: 20, taxOverride: 5 };

@@ -1,9 +1,9 @@
 import { buildBuy, buildZerodhaCsv } from '@lotbook/core/test/tradebookFiles';
 
 import { expect, test } from '../support/fixtures';
-import { chooseTradebook, openTradebookImport } from '../support/tradebookSteps';
-import { clickButton, fillFields } from '../support/tradeForm';
 import { openIpoDetail } from '../support/openIpoDetail';
+import { clickButton, fillFields } from '../support/pageSteps';
+import { chooseTradebook, openTradebookImport } from '../support/tradebookSteps';
 import { closeReminderSheet, openReminderSheet } from '../support/watchlistSteps';
 
 const IPO_NAME = 'Kaveri Grid Systems';

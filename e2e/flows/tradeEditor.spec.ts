@@ -1,15 +1,13 @@
+import { failStorageWrites } from '../support/failStorageWrites';
 import { expect, test } from '../support/fixtures';
-import { pickDate } from '../support/pickDate';
 import {
-  clickButton,
-  failStorageWrites,
-  fillFields,
-  getTextField,
   openChargeSettings,
   openIpoTrade,
   openNewTrade,
   openPosition,
-} from '../support/tradeForm';
+} from '../support/journalSteps';
+import { clickButton, fillFields, getTextField } from '../support/pageSteps';
+import { pickDate } from '../support/pickDate';
 
 const GAIN_COLOR = 'rgb(6, 117, 80)';
 const SWING_TRADE_FIELDS = {

@@ -3,13 +3,13 @@ import { buildBackup } from '@lotbook/core/test/buildBackup';
 import { buildTrade } from '@lotbook/core/test/buildTrade';
 
 import { captureScreen } from '../support/captureScreen';
-import { chooseFile } from '../support/chooseFile';
 import { test } from '../support/fixtures';
+import { openBackupScreen } from '../support/journalSteps';
+import { chooseFile } from '../support/pageSteps';
 
 test('Backup and restore', async ({ page, launchApp }) => {
   await launchApp({ journal: 'sample' });
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: 'Backup and restore' }).click();
+  await openBackupScreen(page);
   await captureScreen(page, 'backup');
 
   await chooseFile(page, 'Choose backup file', 'trades.csv', 'date,symbol');

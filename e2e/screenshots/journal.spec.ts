@@ -1,8 +1,9 @@
 import { buildOpenTrade, buildTrade, buildTradeWithNet } from '@lotbook/core/test/buildTrade';
 
 import { captureScreen } from '../support/captureScreen';
+import { failStorageWrites } from '../support/failStorageWrites';
 import { expect, test } from '../support/fixtures';
-import { openJournal } from '../support/openJournal';
+import { openJournal } from '../support/journalSteps';
 
 const LONG_SYMBOL = 'Dakshin Bharat Integrated Ports and Infrastructure Holdings';
 const EXTREME_TRADES = [
@@ -28,7 +29,7 @@ const LOSING_TRADES = [-420, -1300, -75].map((netRupees, index) =>
   }),
 );
 
-function pressByRole(page, role, name) {
+function clickByRole(page, role, name) {
   return page.getByRole(role, { name }).last().click();
 }
 
@@ -36,11 +37,11 @@ test('Journal ranges', async ({ page, launchApp }) => {
   await openJournal({ page, launchApp });
   await captureScreen(page, 'journal-month');
 
-  await pressByRole(page, 'radio', 'Today');
+  await clickByRole(page, 'radio', 'Today');
   await captureScreen(page, 'journal-today');
 
-  await pressByRole(page, 'radio', 'Custom');
-  await pressByRole(page, 'radio', 'All time');
+  await clickByRole(page, 'radio', 'Custom');
+  await clickByRole(page, 'radio', 'All time');
   await captureScreen(page, 'journal-all-time');
 
   const chart = await page.getByRole('slider', { name: 'Cumulative' }).boundingBox();
@@ -52,14 +53,14 @@ test('Journal ranges', async ({ page, launchApp }) => {
 
 test('Journal range sheet', async ({ page, launchApp }) => {
   await openJournal({ page, launchApp });
-  await pressByRole(page, 'radio', 'Custom');
+  await clickByRole(page, 'radio', 'Custom');
   await captureScreen(page, 'journal-range-sheet');
 
   await page.getByRole('dialog').getByLabel('Tue, 5 Jan 2027').click();
   await page.getByRole('dialog').getByLabel('Tue, 12 Jan 2027').click();
   await captureScreen(page, 'journal-range-picked');
 
-  await pressByRole(page, 'button', 'choose month and year');
+  await clickByRole(page, 'button', 'choose month and year');
   await captureScreen(page, 'journal-month-jump');
 });
 
@@ -68,15 +69,15 @@ test('Journal lists', async ({ page, launchApp }) => {
   await page.getByRole('searchbox').click();
   await captureScreen(page, 'journal-closed-trades');
 
-  await pressByRole(page, 'tab', 'Open positions');
+  await clickByRole(page, 'tab', 'Open positions');
   await captureScreen(page, 'journal-open-positions');
 
-  await pressByRole(page, 'tab', 'Notes');
+  await clickByRole(page, 'tab', 'Notes');
   await captureScreen(page, 'journal-notes');
 
-  await pressByRole(page, 'tab', 'Closed trades');
-  await pressByRole(page, 'button', 'Filter trades');
-  await pressByRole(page, 'radio', 'Intraday');
+  await clickByRole(page, 'tab', 'Closed trades');
+  await clickByRole(page, 'button', 'Filter trades');
+  await clickByRole(page, 'radio', 'Intraday');
   await captureScreen(page, 'journal-filtered');
 
   await page.getByRole('searchbox').fill('zomato');
@@ -85,16 +86,16 @@ test('Journal lists', async ({ page, launchApp }) => {
 
 test('Journal with a toast', async ({ page, launchApp }) => {
   await openJournal({ page, launchApp }, LOSING_TRADES);
-  await pressByRole(page, 'button', /^TATAPOWER/);
-  await pressByRole(page, 'button', 'Delete trade');
+  await clickByRole(page, 'button', /^TATAPOWER/);
+  await clickByRole(page, 'button', 'Delete trade');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'journal-toast');
 });
 
 test('Date sheet', async ({ page, launchApp }) => {
   await openJournal({ page, launchApp }, [buildTrade()]);
-  await pressByRole(page, 'button', /^TATAPOWER/);
-  await pressByRole(page, 'button', /^Sell date/);
+  await clickByRole(page, 'button', /^TATAPOWER/);
+  await clickByRole(page, 'button', /^Sell date/);
   await captureScreen(page, 'date-sheet');
 });
 
@@ -102,11 +103,11 @@ test('Journal empty', async ({ page, launchApp }) => {
   await openJournal({ page, launchApp }, []);
   await captureScreen(page, 'journal-empty');
 
-  await pressByRole(page, 'button', 'Tue, 12 Jan 2027');
+  await clickByRole(page, 'button', 'Tue, 12 Jan 2027');
   await captureScreen(page, 'day-empty');
 
-  await pressByRole(page, 'button', 'Back');
-  await pressByRole(page, 'button', 'Export');
+  await clickByRole(page, 'button', 'Back');
+  await clickByRole(page, 'button', 'Export');
   await captureScreen(page, 'export-no-trades');
 });
 
@@ -114,7 +115,7 @@ test('Journal with extreme figures and a corrupt record', async ({ page, launchA
   await openJournal({ page, launchApp }, EXTREME_TRADES);
   await captureScreen(page, 'journal-extremes', { isFullLength: true });
 
-  await pressByRole(page, 'button', 'Wed, 13 Jan 2027');
+  await clickByRole(page, 'button', 'Wed, 13 Jan 2027');
   await captureScreen(page, 'day-extremes');
 });
 
@@ -122,20 +123,16 @@ test('Journal with only losses', async ({ page, launchApp }) => {
   await openJournal({ page, launchApp }, LOSING_TRADES);
   await captureScreen(page, 'journal-losses');
 
-  await pressByRole(page, 'radio', 'Week');
+  await clickByRole(page, 'radio', 'Week');
   await captureScreen(page, 'journal-empty-range');
 });
 
 test('Day', async ({ page, launchApp }) => {
   await openJournal({ page, launchApp });
-  await pressByRole(page, 'button', 'Wed, 13 Jan 2027');
+  await clickByRole(page, 'button', 'Wed, 13 Jan 2027');
   await captureScreen(page, 'day');
 
-  await page.evaluate(() => {
-    IDBObjectStore.prototype.put = () => {
-      throw new Error('Injected write failure');
-    };
-  });
+  await failStorageWrites(page);
   await page.getByRole('textbox', { name: 'Day note' }).fill('Wait for the retest.');
   await expect(page.getByText('Not saved')).toBeVisible();
   await captureScreen(page, 'day-note-not-saved');
@@ -143,9 +140,9 @@ test('Day', async ({ page, launchApp }) => {
 
 test('Export', async ({ page, launchApp }) => {
   await openJournal({ page, launchApp }, [buildTrade(), buildOpenTrade({ id: 'open' })]);
-  await pressByRole(page, 'button', 'Export');
+  await clickByRole(page, 'button', 'Export');
   await captureScreen(page, 'export');
 
-  await pressByRole(page, 'radio', 'Last FY');
+  await clickByRole(page, 'radio', 'Last FY');
   await captureScreen(page, 'export-empty-range');
 });

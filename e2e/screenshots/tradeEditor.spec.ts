@@ -1,14 +1,13 @@
 import { captureScreen } from '../support/captureScreen';
+import { failStorageWrites } from '../support/failStorageWrites';
 import { expect, test } from '../support/fixtures';
 import {
-  clickButton,
-  failStorageWrites,
-  fillFields,
   openChargeSettings,
   openIpoTrade,
   openNewTrade,
   openPosition,
-} from '../support/tradeForm';
+} from '../support/journalSteps';
+import { clickButton, fillFields } from '../support/pageSteps';
 
 test('Trade editor with a stock', async ({ page, launchApp }) => {
   await launchApp();

@@ -2,6 +2,8 @@ import { buildBuy, buildSell, buildZerodhaCsv } from '@lotbook/core/test/tradebo
 
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { openIpoTrade } from '../support/journalSteps';
+import { clickButton } from '../support/pageSteps';
 import { chooseTradebook, openTradebookImport } from '../support/tradebookSteps';
 
 const LONG_NAME = { symbol: 'Sahyadri Renewable Energy and Infrastructure Holdings India' };
@@ -20,15 +22,9 @@ const FULL_CSV = buildZerodhaCsv([
   buildBuy(75, 38.15, 7, { symbol: 'NIFTY26DEC26000CE', segment: 'FO' }),
 ]);
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).first().click();
-}
-
 async function logAllotment(page) {
-  await pressButton(page, 'Search');
-  await page.getByRole('searchbox').fill('Kaveri');
-  await pressButton(page, 'Log trade');
-  await pressButton(page, 'Save');
+  await openIpoTrade(page, 'Kaveri Grid Systems');
+  await clickButton(page, 'Save');
   await expect(page.getByRole('searchbox')).toBeVisible();
 }
 
@@ -68,23 +64,23 @@ test('Import tradebook preview, choices and result', async ({ page, launchApp })
   await chooseTradebook(page, FULL_CSV);
   await captureScreen(page, 'tradebook-preview');
 
-  await pressButton(page, 'KAVERIGRID');
+  await clickButton(page, /^KAVERIGRID/);
   await captureScreen(page, 'tradebook-sale-allotment');
-  await pressButton(page, /^Include$/);
-  await pressButton(page, 'TATAPOWER');
-  await pressButton(page, /^Include$/);
+  await clickButton(page, 'Include');
+  await clickButton(page, /^TATAPOWER/);
+  await clickButton(page, 'Include');
   await captureScreen(page, 'tradebook-sale-errors');
-  await pressButton(page, 'Leave out');
-  await pressButton(page, 'NIFTYBEES');
+  await clickButton(page, 'Leave out');
+  await clickButton(page, /^NIFTYBEES.*sold/);
   await page.getByLabel('Tax override').fill('7.40');
   await captureScreen(page, 'tradebook-etf');
-  await pressButton(page, /^Include$/);
+  await clickButton(page, 'Include');
   await expect(page.getByRole('button', { name: 'Import 6 trades' })).toBeEnabled();
   await captureScreen(page, 'tradebook-preview-resolved', { isFullLength: true });
 
-  await pressButton(page, 'Import 6 trades');
+  await clickButton(page, 'Import 6 trades');
   await captureScreen(page, 'tradebook-result');
-  await pressButton(page, 'Undo import');
+  await clickButton(page, 'Undo import');
   await captureScreen(page, 'tradebook-undone');
 });
 
@@ -92,8 +88,8 @@ test('Import tradebook with nothing new', async ({ page, launchApp }) => {
   await launchApp();
   await openTradebookImport(page);
   await chooseTradebook(page, buildZerodhaCsv(ROUND_TRIP));
-  await pressButton(page, 'Import 2 trades');
-  await pressButton(page, 'Import another file');
+  await clickButton(page, 'Import 2 trades');
+  await clickButton(page, 'Import another file');
   await chooseTradebook(page, buildZerodhaCsv(ROUND_TRIP));
   await captureScreen(page, 'tradebook-nothing-new');
 });

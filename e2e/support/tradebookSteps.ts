@@ -1,4 +1,4 @@
-import { chooseFile } from './chooseFile';
+import { chooseFile } from './pageSteps';
 
 export async function openTradebookImport(page) {
   await page.getByRole('tab', { name: 'Journal' }).click();
