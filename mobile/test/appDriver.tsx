@@ -41,6 +41,19 @@ export async function enterText(label, text) {
   await runAction(() => fireEvent.changeText(input, text));
 }
 
+export async function fillFields(textByLabel) {
+  for (const [label, text] of Object.entries(textByLabel)) await enterText(label, text);
+}
+
+/** Presses the button `name` twice before anything renders. */
+export async function doublePress(name) {
+  const button = screen.getByRole('button', { name });
+  await runAction(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
 export async function setIndiaTime(services, indiaTime) {
   await runAction(() => services.clock.setNowMs(parseIndiaTime(indiaTime)));
 }

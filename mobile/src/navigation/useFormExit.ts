@@ -1,4 +1,4 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { StackActions, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import type { ConfirmationRequest } from '../services/Services';
@@ -36,7 +36,12 @@ export function useFormExit(isDirty: boolean): ExitAfterWrite {
     if (statusRef.current !== 'writing') void confirmRemoval(data.action);
   });
 
-  return async function exitAfterWrite(write, exit = () => navigation.goBack()) {
+  function closeScreen(): void {
+    // Without `target`, this would pop a screen that a notification opened during the write.
+    navigation.dispatch({ ...StackActions.pop(), target: navigation.getState().key });
+  }
+
+  return async function exitAfterWrite(write, exit = closeScreen) {
     if (statusRef.current !== 'editing') return;
     statusRef.current = 'writing';
     const isWritten = await write().finally(() => {
@@ -44,6 +49,6 @@ export function useFormExit(isDirty: boolean): ExitAfterWrite {
     });
     if (!isWritten) return;
     statusRef.current = 'written';
-    if (navigation.isFocused()) exit();
+    exit();
   };
 }

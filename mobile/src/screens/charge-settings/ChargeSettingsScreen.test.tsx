@@ -1,24 +1,16 @@
 import { buildOpenTrade, buildTrade } from '@lotbook/core/test/buildTrade';
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressByRole, relaunchApp } from '../../../test/appDriver';
-import {
-  fillFields,
-  launchWithTrades,
-  loadStoredTrades,
-  openNewTrade,
-  openPosition,
-  openTrade,
-} from '../../../test/tradeFormDriver';
+import { enterText, fillFields, pressByRole, relaunchApp } from '../../../test/appDriver';
+import { loadStoredTrades } from '../../../test/loadStoredTrades';
+import { openJournal } from '../../../test/openJournal';
+import { openNewTrade, openPosition, openTrade } from '../../../test/tradeFormDriver';
 import { createStores } from '../../stores/createStores';
 
 let services;
 
 beforeEach(async () => {
-  services = await launchWithTrades([
-    buildTrade(),
-    buildOpenTrade({ id: 'trade-2', symbol: 'INFY' }),
-  ]);
+  services = await openJournal([buildTrade(), buildOpenTrade({ id: 'trade-2', symbol: 'INFY' })]);
 });
 
 async function openChargeSettings() {

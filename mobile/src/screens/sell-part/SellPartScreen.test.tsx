@@ -1,21 +1,17 @@
 import { buildOpenTrade } from '@lotbook/core/test/buildTrade';
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressByRole } from '../../../test/appDriver';
+import { doublePress, enterText, fillFields, pressByRole } from '../../../test/appDriver';
 import { pickDate } from '../../../test/pickDate';
-import {
-  doublePress,
-  fillFields,
-  launchWithTrades,
-  loadStoredTrades,
-  openPosition,
-} from '../../../test/tradeFormDriver';
+import { loadStoredTrades } from '../../../test/loadStoredTrades';
+import { openJournal } from '../../../test/openJournal';
+import { openPosition } from '../../../test/tradeFormDriver';
 
 const allotment = buildOpenTrade({ kind: 'IPO', qty: 2400, buyPrice: 95 });
 let services;
 
 beforeEach(async () => {
-  services = await launchWithTrades([allotment]);
+  services = await openJournal([allotment]);
 });
 
 async function fillSale(qty, price) {

@@ -4,12 +4,9 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTimers, enterText, pressByRole, renderApp } from '../../../test/appDriver';
 import { createTestServices } from '../../../test/createTestServices';
-import {
-  launchWithTrades,
-  loadStoredTrades,
-  openNewTrade,
-  openTrade,
-} from '../../../test/tradeFormDriver';
+import { loadStoredTrades } from '../../../test/loadStoredTrades';
+import { openJournal } from '../../../test/openJournal';
+import { openNewTrade, openTrade } from '../../../test/tradeFormDriver';
 
 const ipos = [
   buildIpo(),
@@ -112,7 +109,7 @@ it('keeps the figures when the IPO is unlinked', async () => {
 });
 
 it('keeps the link to an issue that has left the feed', async () => {
-  const services = await launchWithTrades([buildTrade({ kind: 'IPO', ipoId: 'removed' })]);
+  const services = await openJournal([buildTrade({ kind: 'IPO', ipoId: 'removed' })]);
   await openTrade();
 
   await enterText('Note', 'Sold on listing day.');

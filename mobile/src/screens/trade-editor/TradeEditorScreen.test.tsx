@@ -2,12 +2,11 @@ import { buildOpenTrade, buildTrade } from '@lotbook/core/test/buildTrade';
 import { screen, within } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { enterText, pressByRole, renderApp } from '../../../test/appDriver';
+import { enterText, fillFields, pressByRole, renderApp } from '../../../test/appDriver';
 import { pickDate } from '../../../test/pickDate';
+import { loadStoredTrades } from '../../../test/loadStoredTrades';
+import { openJournal } from '../../../test/openJournal';
 import {
-  fillFields,
-  launchWithTrades,
-  loadStoredTrades,
   openNewTrade,
   openPosition,
   openTrade,
@@ -38,7 +37,7 @@ describe('an intraday trade edited to a later sell date', () => {
   const trade = buildTrade({ tradeType: 'INTRADAY', sellDate: '2027-01-11' });
 
   async function saveLaterSellDate() {
-    const services = await launchWithTrades([trade]);
+    const services = await openJournal([trade]);
     await openTrade();
     await pickDate('Sell date', '2027-01-12');
     await pressByRole('button', 'Save');
@@ -140,7 +139,7 @@ it('keeps a picked sell date while the sell price is retyped', async () => {
 });
 
 it('closes an open position today once it has a sell price', async () => {
-  const services = await launchWithTrades([buildOpenTrade()]);
+  const services = await openJournal([buildOpenTrade()]);
   await openPosition();
 
   await enterText('Sell price', '110');

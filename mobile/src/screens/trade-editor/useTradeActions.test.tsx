@@ -1,16 +1,16 @@
 import { buildTrade, buildTradeWithNet } from '@lotbook/core/test/buildTrade';
 import { screen } from '@testing-library/react-native';
 
-import { pressByRole, renderApp } from '../../../test/appDriver';
 import {
   doublePress,
   fillFields,
-  launchWithTrades,
-  loadStoredTrades,
-  openNewTrade,
-  openTrade,
-  SWING_TRADE_FIELDS,
-} from '../../../test/tradeFormDriver';
+  pressByRole,
+  renderApp,
+  runAction,
+} from '../../../test/appDriver';
+import { loadStoredTrades } from '../../../test/loadStoredTrades';
+import { openJournal } from '../../../test/openJournal';
+import { openNewTrade, openTrade, SWING_TRADE_FIELDS } from '../../../test/tradeFormDriver';
 
 describe('a filled form', () => {
   let services;
@@ -54,7 +54,7 @@ describe('a filled form', () => {
     expect(await loadStoredTrades(services)).toHaveLength(1);
   });
 
-  it('closes without a question after Save', async () => {
+  it('closes without a confirmation after Save', async () => {
     await pressByRole('button', 'Save');
 
     expect(screen.queryByText('New trade')).toBeNull();
@@ -68,6 +68,19 @@ describe('a filled form', () => {
     await pressByRole('button', 'Close');
 
     expect(screen.getByText('New trade')).toBeOnTheScreen();
+  });
+
+  it('closes when its write ends under a screen that a notification opened', async () => {
+    let finishWrite;
+    const pendingWrite = new Promise((resolve) => (finishWrite = resolve));
+    jest.spyOn(services.storage, 'multiSet').mockReturnValue(pendingWrite);
+    await pressByRole('button', 'Save');
+    await runAction(() => services.notifier.tapNotification('kaveri-grid-2027:close'));
+
+    await runAction(finishWrite);
+    await pressByRole('button', 'Back');
+
+    expect(screen.getByRole('heading', { name: 'Journal' })).toBeOnTheScreen();
   });
 
   it('stays open when discarding is declined', async () => {
@@ -85,8 +98,8 @@ describe('a filled form', () => {
   });
 });
 
-it('closes an unedited trade without a question', async () => {
-  const services = await launchWithTrades([buildTrade({ buyPrice: 99.5, brokerage: 12.5 })]);
+it('closes an unedited trade without a confirmation', async () => {
+  const services = await openJournal([buildTrade({ buyPrice: 99.5, brokerage: 12.5 })]);
   await openTrade();
 
   await pressByRole('button', 'Close');
@@ -100,7 +113,7 @@ describe('Delete', () => {
   let services;
 
   beforeEach(async () => {
-    services = await launchWithTrades([
+    services = await openJournal([
       trade,
       buildTradeWithNet(-40, { id: 'trade-2', symbol: 'SBIN' }),
     ]);

@@ -1,4 +1,5 @@
 import { convertFormToTrade, isClosedTrade, type Trade, type TradeFields } from '@lotbook/core';
+import { StackActions } from '@react-navigation/native';
 
 import { useTradeContext } from '../../components/journal/useTradeContext';
 import { useAppNavigation } from '../../navigation/routes';
@@ -62,15 +63,19 @@ export function useTradeActions(form: TradeForm, existingTrade: Trade | null): T
     await form.handleSubmit((fields) => exitAfterWrite(() => writeTrade(fields), exit))();
   }
 
+  /** The sale changes the position, so this form must not stay on the stack with old values. */
+  function replaceWithSellPart(position: Trade): void {
+    const action = StackActions.replace('SellPart', { tradeId: position.id });
+    navigation.dispatch({ ...action, target: navigation.getState().key });
+  }
+
   return {
     saveTrade: submitForm,
     deleteTrade: (trade) => exitAfterWrite(() => removeTrade(trade)),
     async openSellPart(position) {
-      // The sale changes the position, so this form must not stay on the stack with old values.
-      const replaceScreen = (): void => navigation.replace('SellPart', { tradeId: position.id });
-      if (!isDirty) replaceScreen();
+      if (!isDirty) replaceWithSellPart(position);
       else if (await dialogs.requestConfirmation(SAVE_FIRST_REQUEST))
-        await submitForm(replaceScreen);
+        await submitForm(() => replaceWithSellPart(position));
     },
   };
 }

@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormExit } from '../../navigation/useFormExit';
 import { useServices } from '../../services/ServicesContext';
-import { useChargeSettingsStore, useJournalStore } from '../../stores/storeHooks';
+import { useChargeSettingsStore, useJournalStore, useToastStore } from '../../stores/storeHooks';
 import { EtfTaxForm } from './choices/EtfTaxForm';
 import { SaleForm } from './choices/SaleForm';
 import { FailureState } from './FailureState';
@@ -39,6 +39,7 @@ export function ImportReview({
   const tradesById = useJournalStore((state) => state.tradesById);
   const applyTradeBatch = useJournalStore((state) => state.applyTradeBatch);
   const chargeSettings = useChargeSettingsStore((state) => state.value);
+  const dismissToast = useToastStore((state) => state.dismissToast);
   const [editedItem, setEditedItem] = useState<ChoiceItem | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   const hasUnsavedWork = choices !== EMPTY_IMPORT_CHOICES || isSaving;
@@ -58,6 +59,8 @@ export function ImportReview({
       return isSaved;
     }
     await exitAfterWrite(writeChanges, () => {
+      // An Undo that is still on screen could restore a deleted trade that this import has added again.
+      dismissToast();
       haptics.playSuccess();
       onSaved(confirmedPlan);
     });
