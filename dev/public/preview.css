@@ -24,6 +24,17 @@ div:has(> input[role='switch']) {
   }
 }
 
+/* A phone draws no focus ring inside a field's own outline. */
+input,
+textarea {
+  outline: none;
+}
+
+/* In a browser, a gesture handler blocks the scrolling that starts on a chart. */
+[role='slider'] div {
+  touch-action: pan-y !important;
+}
+
 #notification-banners {
   position: fixed;
   inset: 8px 8px auto;

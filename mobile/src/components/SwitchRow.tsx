@@ -32,7 +32,8 @@ export function SwitchRow({
         </Text>
       </View>
       <Switch
-        aria-label={title}
+        // `Switch` ignores `aria-label` on both platforms.
+        accessibilityLabel={title}
         value={isOn}
         onValueChange={onChange}
         disabled={isDisabled}

@@ -41,8 +41,6 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: TOUCH_TARGET_SIZE,
     padding: 0,
     color: colors.textPrimary,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 84, paddingVertical: SPACING.md, textAlignVertical: 'top' },
 }));

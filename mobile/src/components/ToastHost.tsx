@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,10 +21,11 @@ import { Touchable } from './Touchable';
 
 const DISPLAY_DURATION_MS = { notice: 3000, actionable: 8000 };
 
-/** Shows the current toast. An error appears at the top, where the keyboard cannot cover it. */
+/** Shows the current toast above the tab bar or the keyboard. An error appears at the top. */
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const toast = useToastStore((state) => state.toast);
   const dismissToast = useToastStore((state) => state.dismissToast);
 
@@ -43,7 +45,7 @@ export function ToastHost(): ReactNode {
   const textColor = isError ? 'negative' : 'textInverse';
   const placement = isError
     ? [styles.error, { top: insets.top + SPACING.sm }]
-    : { bottom: insets.bottom + TAB_BAR_HEIGHT + SPACING.md };
+    : { bottom: Math.max(insets.bottom + TAB_BAR_HEIGHT, keyboardHeight) + SPACING.md };
 
   function runAction(): void {
     dismissToast();
@@ -53,6 +55,7 @@ export function ToastHost(): ReactNode {
   return (
     <Animated.View
       role="alert"
+      testID="toast"
       entering={FadeIn.duration(DURATION_MS.normal)}
       style={[styles.toast, placement]}
     >

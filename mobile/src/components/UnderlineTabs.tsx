@@ -6,6 +6,7 @@ import { SCREEN_PADDING, SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { createStylesHook } from '../theme/themeHooks';
 import { useIsNarrowScreen } from '../theme/useIsNarrowScreen';
 import type { SelectionProps } from './SelectionProps';
+import { TabList } from './TabList';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -28,10 +29,11 @@ export function UnderlineTabs<Value extends string>({
       <ScrollView
         horizontal
         alwaysBounceHorizontal={false}
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
       >
-        <View role="tablist" aria-label={label} style={styles.tabList}>
+        <TabList aria-label={label} style={styles.tabList}>
           {options.map((option) => {
             const isSelected = option.value === value;
             return (
@@ -57,7 +59,7 @@ export function UnderlineTabs<Value extends string>({
               </Touchable>
             );
           })}
-        </View>
+        </TabList>
       </ScrollView>
     </View>
   );

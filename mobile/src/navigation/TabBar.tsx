@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '../components/Icon';
+import { TabList } from '../components/TabList';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { RADIUS, SPACING, TAB_BAR_HEIGHT } from '../theme/metrics';
@@ -21,13 +22,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const styles = useStyles();
 
   function selectTab(route: Route<string>): void {
-    // A screen that is already focused answers `tabPress` by scrolling to the top.
+    // A screen that is already focused handles `tabPress` by scrolling to the top.
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     navigation.navigate(route.name);
   }
 
   return (
-    <View role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <TabList aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         const icons = TAB_ICONS[route.name];
@@ -51,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

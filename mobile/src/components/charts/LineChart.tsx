@@ -17,7 +17,7 @@ import { LinePlot } from './LinePlot';
 const PLOT_HEIGHT = 132;
 /** Half an axis label's height, which also leaves room for the marker. */
 const PLOT_INSET = 7;
-const SCRUB_DRAG_DISTANCE = 6;
+const DRAG_THRESHOLDS: [number, number] = [-6, 6];
 const SCRUB_HOLD_DURATION_MS = 150;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -86,14 +86,16 @@ export function LineChart({
   }
 
   const scrubGesture = Gesture.Race(
-    addScrubbing(Gesture.Pan().activeOffsetX([-SCRUB_DRAG_DISTANCE, SCRUB_DRAG_DISTANCE])),
+    // A drag that is mostly vertical scrolls the page.
+    addScrubbing(Gesture.Pan().activeOffsetX(DRAG_THRESHOLDS).failOffsetY(DRAG_THRESHOLDS)),
     addScrubbing(Gesture.Pan().activateAfterLongPress(SCRUB_HOLD_DURATION_MS)),
   );
 
   return (
     <View
       accessible
-      role="slider"
+      // iOS has no trait for `role="slider"`, so VoiceOver could not step through the points.
+      accessibilityRole="adjustable"
       aria-label={summary}
       aria-valuemin={0}
       aria-valuemax={lastIndex}
@@ -103,7 +105,7 @@ export function LineChart({
       onAccessibilityAction={stepSelection}
     >
       <View style={styles.plotRow}>
-        <GestureDetector gesture={scrubGesture} touchAction="pan-y">
+        <GestureDetector gesture={scrubGesture}>
           <View
             collapsable={false}
             onLayout={(event) => setWidth(event.nativeEvent.layout.width)}

@@ -1,7 +1,14 @@
-import { formatDate, IPO_EVENT_TYPES, type CalendarDay, type IsoDate } from '@lotbook/core';
+import {
+  formatCount,
+  formatDate,
+  IPO_EVENT_TYPES,
+  type CalendarDay,
+  type IsoDate,
+} from '@lotbook/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { TabList } from '../../components/TabList';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useToday } from '../../stores/storeHooks';
@@ -20,7 +27,7 @@ export function WeekStrip({ days, selectedDate, onSelect }: WeekStripProps): Rea
   const styles = useStyles();
   const today = useToday();
   return (
-    <View role="tablist" aria-label="Days" style={styles.strip}>
+    <TabList aria-label="Days" style={styles.strip}>
       {days.map(({ date, events }) => {
         const isSelected = date === selectedDate;
         const eventTypes = IPO_EVENT_TYPES.filter((type) =>
@@ -31,7 +38,7 @@ export function WeekStrip({ days, selectedDate, onSelect }: WeekStripProps): Rea
             key={date}
             role="tab"
             aria-selected={isSelected}
-            aria-label={`${formatDate(date, 'weekdayDayMonth')}, events: ${events.length}`}
+            aria-label={`${formatDate(date, 'weekdayDayMonth')}, ${formatCount(events.length, 'event')}`}
             onPress={() => onSelect(date)}
             style={[styles.day, isSelected && styles.selectedDay]}
           >
@@ -53,7 +60,7 @@ export function WeekStrip({ days, selectedDate, onSelect }: WeekStripProps): Rea
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 
@@ -71,6 +78,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: SPACING.xxs,
     paddingVertical: SPACING.sm,
+    backgroundColor: colors.background,
     borderRadius: RADIUS.card,
   },
   selectedDay: { backgroundColor: colors.primaryTint },

@@ -128,7 +128,7 @@ describe('summary', () => {
 
   it('shows the running total at the day selected in the chart', async () => {
     await openJournal(SALES);
-    const chart = screen.getByRole('slider');
+    const chart = screen.getByRole('adjustable');
 
     await runAction(() =>
       fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } }),

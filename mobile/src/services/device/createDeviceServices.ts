@@ -6,13 +6,13 @@ import { createFeedClient } from '../feedClient';
 import type { Services } from '../Services';
 import { appLifecycle } from './appLifecycle';
 import { connectivity } from './connectivity';
+import { createHaptics } from './createHaptics';
 import { createNotifier } from './createNotifier';
+import { createSystemUi } from './createSystemUi';
 import { dialogs } from './dialogs';
 import { filePicker } from './filePicker';
 import { fileSharer } from './fileSharer';
-import { haptics } from './haptics';
 import { linkOpener } from './linkOpener';
-import { systemUi } from './systemUi';
 
 export function createDeviceServices(feedUrl: string): Services {
   const logError = console.info;
@@ -25,11 +25,11 @@ export function createDeviceServices(feedUrl: string): Services {
     filePicker,
     fileSharer,
     generateUuid: randomUUID,
-    haptics,
+    haptics: createHaptics(logError),
     linkOpener,
     logError,
     notifier: createNotifier(logError),
     storage: AsyncStorage,
-    systemUi,
+    systemUi: createSystemUi(logError),
   };
 }

@@ -26,7 +26,7 @@ it.each([
 it('summarises the chart in text', async () => {
   await renderIpoDetail(ipoWithHistory);
 
-  expect(screen.getByRole('slider')).toHaveAccessibleName(
+  expect(screen.getByRole('adjustable')).toHaveAccessibleName(
     'Unofficial GMP, from +₹40 at 12 Jan, 5:30 PM to +₹86 at 11:05 AM',
   );
 });
@@ -34,7 +34,7 @@ it('summarises the chart in text', async () => {
 it('shows the percentage and time of the selected quote', async () => {
   await renderIpoDetail(ipoWithHistory);
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'decrement' },
   });
 

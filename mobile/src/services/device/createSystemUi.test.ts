@@ -2,11 +2,12 @@ import { hide } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance } from 'react-native';
 
-import { systemUi } from './systemUi';
+import { createSystemUi } from './createSystemUi';
 
 jest.mock('expo-splash-screen');
-jest.mock('expo-system-ui');
+jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn().mockResolvedValue() }));
 
+const systemUi = createSystemUi(jest.fn());
 const setColorSchemeSpy = jest.spyOn(Appearance, 'setColorScheme').mockImplementation();
 
 it.each([

@@ -1,8 +1,0 @@
-import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
-
-import type { Haptics } from '../Services';
-
-export const haptics: Haptics = {
-  playSelection: () => void selectionAsync(),
-  playSuccess: () => void notificationAsync(NotificationFeedbackType.Success),
-};
