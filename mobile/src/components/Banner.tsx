@@ -4,8 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { TONES, type Tone } from '../theme/colors';
 import { RADIUS, SCREEN_PADDING, SPACING } from '../theme/metrics';
 import { useColors } from '../theme/themeHooks';
+import { useFontScale } from '../theme/useFontScale';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+const ICON_SIZE = 17;
 
 interface BannerProps {
   icon: IconName;
@@ -17,13 +20,14 @@ interface BannerProps {
 
 export function Banner({ icon, message, tone, variant = 'rounded' }: BannerProps): ReactNode {
   const colors = useColors();
+  const fontScale = useFontScale();
   const { foreground, background } = TONES[tone];
   return (
     <View
       aria-live="polite"
       style={[styles.banner, styles[variant], { backgroundColor: colors[background] }]}
     >
-      <Icon name={icon} size={17} color={foreground} />
+      <Icon name={icon} size={ICON_SIZE * fontScale} color={foreground} />
       <Text variant="label" color={foreground} style={styles.message}>
         {message}
       </Text>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { useServices } from '../services/ServicesContext';
-import { DURATION_MS, RADIUS, TOUCH_TARGET_SIZE } from '../theme/metrics';
+import { DURATION_MS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { createStylesHook } from '../theme/themeHooks';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -47,7 +47,11 @@ export function Chip({ label, onPress, isSelected, accessibilityLabel }: ChipPro
 }
 
 const useStyles = createStylesHook((colors) => ({
-  touchTarget: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  touchTarget: {
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+  },
   chip: {
     minWidth: TOUCH_TARGET_SIZE,
     alignItems: 'center',

@@ -1,5 +1,11 @@
 import { useCallback, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -17,10 +23,16 @@ interface ScrollContentProps extends PropsWithChildren {
   /** Stays at the bottom of the screen, and above the keyboard while that is open. */
   footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
+  refreshControl?: ScrollViewProps['refreshControl'];
 }
 
 /** The scrolling body of a screen. It keeps the focused field and `footer` clear of the keyboard. */
-export function ScrollContent({ footer, contentStyle, children }: ScrollContentProps): ReactNode {
+export function ScrollContent({
+  footer,
+  contentStyle,
+  refreshControl,
+  children,
+}: ScrollContentProps): ReactNode {
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   const hasFooter = Boolean(footer);
@@ -41,6 +53,7 @@ export function ScrollContent({ footer, contentStyle, children }: ScrollContentP
         bottomOffset={CARET_CLEARANCE + (hasFooter ? footerHeight : 0)}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
         style={styles.scrollView}
         contentContainerStyle={[styles.container, { paddingBottom: hasFooter ? 0 : bottomInset }]}
       >

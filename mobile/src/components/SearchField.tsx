@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '../theme/metrics';
 import { createStylesHook } from '../theme/themeHooks';
+import { MAX_FONT_SCALE } from '../theme/typography';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextInput, type TextInputProps } from './TextInput';
@@ -11,7 +12,7 @@ const MAX_QUERY_LENGTH = 100;
 
 interface SearchFieldProps extends Pick<
   TextInputProps,
-  'autoFocus' | 'onFocus' | 'onSubmitEditing'
+  'autoFocus' | 'onFocus' | 'onSubmitEditing' | 'ref'
 > {
   /** Both the placeholder and the accessible name. */
   label: string;
@@ -22,8 +23,9 @@ interface SearchFieldProps extends Pick<
 export function SearchField({ label, onFocus, ...inputProps }: SearchFieldProps): ReactNode {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const isEmpty = inputProps.value === '';
   return (
-    <View style={[styles.field, isFocused && styles.focused]}>
+    <View style={[styles.field, isEmpty && styles.empty, isFocused && styles.focused]}>
       <Icon name="search-outline" size={18} color="textMuted" />
       <TextInput
         role="searchbox"
@@ -32,6 +34,7 @@ export function SearchField({ label, onFocus, ...inputProps }: SearchFieldProps)
         variant="bodyMedium"
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
         maxLength={MAX_QUERY_LENGTH}
         returnKeyType="search"
         onFocus={(event) => {
@@ -41,7 +44,7 @@ export function SearchField({ label, onFocus, ...inputProps }: SearchFieldProps)
         onBlur={() => setIsFocused(false)}
         {...inputProps}
       />
-      {inputProps.value !== '' && (
+      {!isEmpty && (
         <IconButton
           icon="close-circle"
           label="Clear search"
@@ -65,5 +68,6 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.borderStrong,
     borderRadius: RADIUS.pill,
   },
+  empty: { paddingRight: SPACING.md },
   focused: { borderColor: colors.primary },
 }));

@@ -5,7 +5,7 @@ import type { ColorToken } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
 import { Text } from './Text';
 
-interface StatProps {
+export interface StatProps {
   label: string;
   value: string;
   color?: ColorToken;

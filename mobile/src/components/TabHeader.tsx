@@ -22,7 +22,7 @@ export function TabHeader({
   children,
 }: TabHeaderProps): ReactNode {
   const subtitleText = (
-    <Text variant="caption" color="textMuted">
+    <Text variant="caption" color="textMuted" isCompact>
       {subtitle}
     </Text>
   );

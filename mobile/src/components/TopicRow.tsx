@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
+import { useHasLargeText } from '../theme/useHasLargeText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -16,11 +17,14 @@ interface TopicRowProps extends PropsWithChildren {
 
 /** An icon tile beside a title and its explanation. `children` follow at the end of the row. */
 export function TopicRow({ icon, tone, title, text, children }: TopicRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.row}>
-      <View style={styles.tile}>
-        <IconTile icon={icon} tone={tone} />
-      </View>
+      {!hasLargeText && (
+        <View style={styles.tile}>
+          <IconTile icon={icon} tone={tone} />
+        </View>
+      )}
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
         <Text color="textSecondary">{text}</Text>

@@ -9,7 +9,7 @@ function selectLoadedIpos({ feed, iposById }: FeedState): ReminderSources['iposB
   return feed === null ? null : iposById;
 }
 
-/** Keeps the scheduled reminders in step with the stores, and raises the alerts of each refresh. */
+/** Synchronises the scheduled reminders with the stores, and raises the alerts of each refresh. */
 export function startNotificationSync(stores: Stores, services: Services): Unsubscribe {
   const { appLifecycle, clock, logError, notifier } = services;
   const { reconcileReminders } = createReminderScheduler(services);
@@ -22,7 +22,7 @@ export function startNotificationSync(stores: Stores, services: Services): Unsub
     };
   }
 
-  /** False while a default value stands in for stored data that decides the reminders. */
+  /** False while `prefs` or `watchlist` holds a default value instead of the stored one. */
   function hasReliableSources(): boolean {
     const prefs = stores.prefs.getState();
     const watchlist = stores.watchlist.getState();

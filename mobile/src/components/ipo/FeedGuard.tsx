@@ -1,5 +1,6 @@
 import type { Feed } from '@lotbook/core';
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useFeedStore } from '../../stores/storeHooks';
 import { Button } from '../Button';
@@ -16,12 +17,18 @@ function MissingFeedState(): ReactNode {
   const { hasRefreshFailed, isRefreshing, refreshFeed } = useFeedStore((state) => state);
   if (!hasRefreshFailed) return <Skeleton label="Loading IPOs" />;
   return (
-    <EmptyState
-      icon="cloud-offline-outline"
-      title="Connect once to load IPOs"
-      hint="After that, the list works offline. Your journal is ready to use now."
-    >
-      <Button label="Retry" isBusy={isRefreshing} onPress={() => void refreshFeed()} />
-    </EmptyState>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="Connect once to load IPOs"
+        hint="After that, the list works offline. Your journal is ready to use now."
+      >
+        <Button label="Retry" isBusy={isRefreshing} onPress={() => void refreshFeed()} />
+      </EmptyState>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

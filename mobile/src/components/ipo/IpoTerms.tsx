@@ -1,4 +1,5 @@
 import {
+  formatCount,
   formatNumber,
   formatPriceBand,
   formatRupees,
@@ -13,11 +14,11 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../theme/metrics';
 import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
-import { Stat, StatRow } from '../Stat';
+import { StatGroup } from '../StatGroup';
 
 function getMinInvestmentLabel(minLots: number, isNarrowScreen: boolean): string {
-  if (minLots === 1) return 'Min. investment';
-  return isNarrowScreen ? `Min. ${minLots} lots` : `Min. investment · ${minLots} lots`;
+  if (isNarrowScreen) return `Min. ${formatCount(minLots, 'lot')}`;
+  return minLots === 1 ? 'Min. investment' : `Min. investment · ${minLots} lots`;
 }
 
 /** The price band, lot size and minimum investment. */
@@ -25,29 +26,30 @@ export function IpoTerms({ ipo }: { ipo: Ipo }): ReactNode {
   const isNarrowScreen = useIsNarrowScreen();
   const minInvestmentPaise = getMinInvestmentPaise(ipo);
   return (
-    <StatRow>
-      <Stat
-        label={isFixedPrice(ipo) ? 'Fixed price' : 'Price band'}
-        value={formatPriceBand(ipo)}
-        style={[styles.price, !isNarrowScreen && styles.priceGutter]}
-      />
-      <Stat
-        label="Lot size"
-        value={ipo.lotSize === null ? TO_BE_ANNOUNCED : formatNumber(ipo.lotSize)}
-      />
-      <Stat
-        label={getMinInvestmentLabel(getMinLots(ipo), isNarrowScreen)}
-        value={minInvestmentPaise === null ? TO_BE_ANNOUNCED : formatRupees(minInvestmentPaise)}
-        align="right"
-        style={styles.minInvestment}
-      />
-    </StatRow>
+    <StatGroup
+      stats={[
+        {
+          label: isFixedPrice(ipo) ? 'Fixed price' : 'Price band',
+          value: formatPriceBand(ipo),
+          style: styles.price,
+        },
+        {
+          label: 'Lot size',
+          value: ipo.lotSize === null ? TO_BE_ANNOUNCED : formatNumber(ipo.lotSize),
+        },
+        {
+          label: getMinInvestmentLabel(getMinLots(ipo), isNarrowScreen),
+          value: minInvestmentPaise === null ? TO_BE_ANNOUNCED : formatRupees(minInvestmentPaise),
+          align: 'right',
+          style: styles.minInvestment,
+        },
+      ]}
+    />
   );
 }
 
 // These widths align the columns from one card to the next.
 const styles = StyleSheet.create({
-  price: { minWidth: '31%' },
-  priceGutter: { paddingRight: SPACING.md },
+  price: { minWidth: '31%', paddingRight: SPACING.md },
   minInvestment: { flexGrow: 1 },
 });

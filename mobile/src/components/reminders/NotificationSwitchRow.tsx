@@ -20,7 +20,7 @@ export function NotificationSwitchRow({
   isDisabled = false,
 }: NotificationSwitchRowProps): ReactNode {
   const { status, ensurePermission } = usePermissionStore((state) => state);
-  // The native switch snaps back unless its value follows the gesture before the save has ended.
+  // The native switch reverts unless `isOn` changes at once, before `onSave` resolves.
   const [pendingValue, setPendingValue] = useState<boolean | null>(null);
 
   async function saveValue(shouldTurnOn: boolean): Promise<void> {

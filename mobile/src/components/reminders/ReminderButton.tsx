@@ -6,7 +6,7 @@ import { IconButton, type IconButtonVariant } from '../IconButton';
 import { ReminderSheet } from './ReminderSheet';
 import { useReminderBlocker } from './useReminderBlocker';
 
-const BELLS = {
+const BELL_ICONS = {
   unset: { icon: 'notifications-outline', color: 'textSecondary' },
   set: { icon: 'notifications', color: 'primary' },
   paused: { icon: 'notifications-off-outline', color: 'warning' },
@@ -36,7 +36,7 @@ export function ReminderButton({ ipo, variant }: ReminderButtonProps): ReactNode
   return (
     <>
       <IconButton
-        {...BELLS[reminderCount === 0 ? 'unset' : activeState]}
+        {...BELL_ICONS[reminderCount === 0 ? 'unset' : activeState]}
         label={`Reminders for ${ipo.name}${stateText}`}
         variant={variant}
         onPress={openSheet}

@@ -9,15 +9,16 @@ import {
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { FeedGuard } from '../../components/ipo/FeedGuard';
+import { FeedRefreshControl } from '../../components/ipo/FeedRefreshControl';
 import { OfflineBanner } from '../../components/ipo/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { TabHeader } from '../../components/TabHeader';
 import { useFeedStore, useToday } from '../../stores/storeHooks';
+import { TodayButton } from './TodayButton';
 import { WeekAgenda } from './WeekAgenda';
 import { WeekStrip } from './WeekStrip';
 
@@ -44,7 +45,6 @@ export function CalendarScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title="Calendar" subtitle={formatDateRange(week)}>
-        {!isCurrentWeek && <Chip label="Today" onPress={showToday} />}
         <IconButton icon="chevron-back" label="Previous week" onPress={showPreviousWeek} />
         <IconButton icon="chevron-forward" label="Next week" onPress={showNextWeek} />
       </TabHeader>
@@ -53,9 +53,12 @@ export function CalendarScreen(): ReactNode {
       <FeedGuard>
         {() =>
           eventDays.length > 0 ? (
-            <WeekAgenda key={week.startDate} days={eventDays} selectedDate={selectedDate} />
+            <>
+              <WeekAgenda key={week.startDate} days={eventDays} selectedDate={selectedDate} />
+              {!isCurrentWeek && <TodayButton onPress={showToday} />}
+            </>
           ) : (
-            <ScrollContent>
+            <ScrollContent refreshControl={<FeedRefreshControl />}>
               <EmptyState
                 icon="calendar-clear-outline"
                 title="No IPO events this week"

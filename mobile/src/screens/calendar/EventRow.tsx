@@ -15,15 +15,22 @@ import { Touchable } from '../../components/Touchable';
 import { useAppNavigation } from '../../navigation/routes';
 import { useWatchItem } from '../../stores/storeHooks';
 import { SPACING } from '../../theme/metrics';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { EVENT_STYLES } from './eventStyles';
 
 export function EventRow({ ipo, eventType }: CalendarEvent): ReactNode {
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   const isStarred = useWatchItem(ipo.id) !== undefined;
   const { icon, tone } = EVENT_STYLES[eventType];
   const eventLabel = IPO_EVENT_LABELS[eventType];
   const time = getEventTime(ipo, eventType);
   const details = BOARD_LABELS[ipo.board] + (time === null ? '' : ` · ${formatClockTime(time)}`);
+  const eventText = (
+    <Text variant="captionStrong" color={tone}>
+      {eventLabel}
+    </Text>
+  );
   return (
     <Touchable
       aria-label={`${ipo.name}, ${eventLabel}, ${details}${isStarred ? ', starred' : ''}`}
@@ -32,9 +39,8 @@ export function EventRow({ ipo, eventType }: CalendarEvent): ReactNode {
     >
       <IconTile icon={icon} tone={tone} />
       <View style={styles.titles}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {ipo.name}
-        </Text>
+        {hasLargeText && eventText}
+        <Text variant="bodyStrong">{ipo.name}</Text>
         <View style={styles.details}>
           {isStarred && <Icon name="star" size={12} color="primary" />}
           <Text variant="caption" color="textMuted" style={styles.titles}>
@@ -42,9 +48,7 @@ export function EventRow({ ipo, eventType }: CalendarEvent): ReactNode {
           </Text>
         </View>
       </View>
-      <Text variant="captionStrong" color={tone} isCompact>
-        {eventLabel}
-      </Text>
+      {!hasLargeText && eventText}
     </Touchable>
   );
 }

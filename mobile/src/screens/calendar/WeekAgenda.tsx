@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { useToday } from '../../stores/storeHooks';
 import { SCREEN_PADDING, SPACING } from '../../theme/metrics';
 import { EventRow } from './EventRow';
+import { TODAY_BUTTON_CLEARANCE } from './TodayButton';
 
 interface WeekAgendaProps {
   /** The days that have events. */
@@ -59,6 +60,6 @@ export function WeekAgenda({ days, selectedDate }: WeekAgendaProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.lg },
+  content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: TODAY_BUTTON_CLEARANCE },
   day: { gap: SPACING.sm, paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
 });

@@ -2,11 +2,15 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { RowGroup } from '../../components/RowGroup';
+import { StatGroup } from '../../components/StatGroup';
 import { Text } from '../../components/Text';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/themeHooks';
+import { useFontScale } from '../../theme/useFontScale';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
-import { getFigureWidth, useFontScale } from './textMetrics';
+import { getFigureWidth } from './getFigureWidth';
 
 const DENSITIES = {
   regular: { variant: 'figureLabel', paddingHorizontal: SPACING.lg },
@@ -24,8 +28,27 @@ interface FigureTableProps {
   rows: readonly TableRow[];
 }
 
-/** A card of right-aligned figures. It scrolls sideways if they do not fit, and never cuts one off. */
-export function FigureTable({ header, rows }: FigureTableProps): ReactNode {
+function StackedTable({ header, rows }: FigureTableProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <RowGroup>
+      <Text variant="caption" color="textMuted" style={styles.stackedRow}>
+        {header.label}
+      </Text>
+      {rows.map(({ label, cells }) => (
+        <View key={label} accessible style={styles.stackedRow}>
+          <Text variant="bodyStrong">{label}</Text>
+          <StatGroup
+            stats={cells.map((value, index) => ({ label: header.cells[index] ?? '', value }))}
+          />
+        </View>
+      ))}
+    </RowGroup>
+  );
+}
+
+/** Scrolls sideways if the figures do not fit, and never truncates one. */
+function ColumnTable({ header, rows }: FigureTableProps): ReactNode {
   const styles = useStyles();
   const fontScale = useFontScale();
   const { variant, paddingHorizontal } = DENSITIES[useIsNarrowScreen() ? 'narrow' : 'regular'];
@@ -80,7 +103,13 @@ export function FigureTable({ header, rows }: FigureTableProps): ReactNode {
   );
 }
 
+/** A card of right-aligned figures. With large text, each row lists its figures one per line. */
+export function FigureTable(props: FigureTableProps): ReactNode {
+  return useHasLargeText() ? <StackedTable {...props} /> : <ColumnTable {...props} />;
+}
+
 const useStyles = createStylesHook((colors) => ({
+  stackedRow: { paddingVertical: SPACING.sm },
   table: { flexGrow: 1, flexDirection: 'column' },
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.sm },
   headerRow: { backgroundColor: colors.surfaceInset },

@@ -9,8 +9,5 @@ import { MissingIpo } from './MissingIpo';
 export function IpoDetailScreen({ route }: RootScreenProps<'IpoDetail'>): ReactNode {
   const { ipoId } = route.params;
   const ipo = useIpo(ipoId);
-  // A notification can change `ipoId` in place. The key resets the scroll position and calculator.
-  return (
-    <Screen>{ipo ? <IpoDetail key={ipoId} ipo={ipo} /> : <MissingIpo ipoId={ipoId} />}</Screen>
-  );
+  return <Screen>{ipo ? <IpoDetail ipo={ipo} /> : <MissingIpo ipoId={ipoId} />}</Screen>;
 }

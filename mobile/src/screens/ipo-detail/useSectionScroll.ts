@@ -22,7 +22,7 @@ interface SectionScroll {
   trackScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
 }
 
-/** Keeps the sticky section bar and the scroll position in step, in both directions. */
+/** Synchronises the sticky section bar and the scroll position, in both directions. */
 export function useSectionScroll(): SectionScroll {
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);

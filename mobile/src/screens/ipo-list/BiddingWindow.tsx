@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { useToday } from '../../stores/storeHooks';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
 
 /** Longer dates leave no room for the hours beside the card's badge. */
@@ -18,6 +19,7 @@ const MAX_INLINE_DATES_LENGTH = 14;
 export function BiddingWindow({ ipo, status }: Pick<IpoListItem, 'ipo' | 'status'>): ReactNode {
   const today = useToday();
   const isNarrowScreen = useIsNarrowScreen();
+  const align = useHasLargeText() ? 'left' : 'right';
 
   function listLines(): string[] {
     const dates = formatBiddingDates(ipo, today);
@@ -32,7 +34,7 @@ export function BiddingWindow({ ipo, status }: Pick<IpoListItem, 'ipo' | 'status
   return (
     <View style={styles.lines}>
       {listLines().map((line) => (
-        <Text key={line} variant="caption" color="textMuted" align="right">
+        <Text key={line} variant="caption" color="textMuted" align={align}>
           {line}
         </Text>
       ))}

@@ -21,6 +21,7 @@ import { useIsGmpIncluded } from '../../stores/storeHooks';
 import { getSignColor, type ColorToken } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/themeHooks';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
 
 const SPARKLINE_POINT_COUNT = 12;
@@ -99,14 +100,15 @@ function ListingGainRow({ listingPrice, gainPaise, gainPercent }: ListingGain): 
 /** Subscription beside GMP, or beside retail demand if the feed has no GMP, then the listing gain. */
 export function DemandPanel({ ipo, status }: DemandPanelProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const isGmpIncluded = useIsGmpIncluded();
   const listingGain = status === 'LISTED' ? getListingGain(ipo) : null;
   const { total, retail } = ipo.subscription;
   return (
     <Card variant="inset" style={styles.panel}>
-      <View style={styles.figures}>
+      <View style={hasLargeText ? styles.stackedFigures : styles.figures}>
         <PanelFigure label="Subscribed" value={formatNullable(total, formatMultiple)} />
-        <View style={styles.secondColumn}>
+        <View style={!hasLargeText && styles.secondColumn}>
           {isGmpIncluded ? (
             <GmpFigure ipo={ipo} />
           ) : (
@@ -122,6 +124,7 @@ export function DemandPanel({ ipo, status }: DemandPanelProps): ReactNode {
 const useStyles = createStylesHook((colors) => ({
   panel: { gap: SPACING.sm, paddingVertical: 10 },
   figures: { flexDirection: 'row', gap: SPACING.md },
+  stackedFigures: { gap: SPACING.sm },
   secondColumn: {
     flex: 1,
     flexDirection: 'row',

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { Card } from '../../components/Card';
+import { IpoCardHeader } from '../../components/ipo/IpoCardHeader';
 import { IpoTerms } from '../../components/ipo/IpoTerms';
-import { Monogram } from '../../components/ipo/Monogram';
 import { StageBadge } from '../../components/ipo/StageBadge';
 import { StarButton } from '../../components/ipo/StarButton';
 import { Tag } from '../../components/Tag';
@@ -13,6 +13,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { BiddingWindow } from './BiddingWindow';
 import { DemandPanel } from './DemandPanel';
 
@@ -27,32 +28,27 @@ function areItemsEqual(previous: IpoListItem, next: IpoListItem): boolean {
 
 export const IpoCard = memo(function IpoCard({ ipo, status, countdown }: IpoListItem): ReactNode {
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
 
   // The star is a sibling of the card's button, because screen readers skip a nested control.
   return (
     <View style={styles.container}>
       <Touchable onPress={() => navigation.navigate('IpoDetail', { ipoId: ipo.id })}>
         <Card>
-          <View style={styles.header}>
-            <Monogram name={ipo.name} />
-            <View style={styles.titles}>
-              <Text variant="heading" numberOfLines={3}>
-                {ipo.name}
-              </Text>
-              <View style={styles.attributes}>
-                <Tag label={BOARD_LABELS[ipo.board]} />
-                <Text variant="caption" color="textMuted">
-                  Issue{' '}
-                  <Text variant="figureCaption" color="textMuted">
-                    {ipo.issueSizeCr === null ? TO_BE_ANNOUNCED : formatCrore(ipo.issueSizeCr)}
-                  </Text>
+          <IpoCardHeader name={ipo.name}>
+            <View style={styles.attributes}>
+              <Tag label={BOARD_LABELS[ipo.board]} />
+              <Text variant="caption" color="textMuted">
+                Issue{' '}
+                <Text variant="figureCaption" color="textMuted">
+                  {ipo.issueSizeCr === null ? TO_BE_ANNOUNCED : formatCrore(ipo.issueSizeCr)}
                 </Text>
-              </View>
+              </Text>
             </View>
-          </View>
+          </IpoCardHeader>
           <IpoTerms ipo={ipo} />
           <DemandPanel ipo={ipo} status={status} />
-          <View style={styles.footer}>
+          <View style={hasLargeText ? styles.stackedFooter : styles.footer}>
             <StageBadge ipo={ipo} status={status} countdown={countdown} />
             <BiddingWindow ipo={ipo} status={status} />
           </View>
@@ -67,8 +63,6 @@ export const IpoCard = memo(function IpoCard({ ipo, status, countdown }: IpoList
 
 const styles = StyleSheet.create({
   container: { paddingBottom: SPACING.md },
-  header: { flexDirection: 'row', gap: SPACING.md, paddingRight: SPACING.xl },
-  titles: { flex: 1, gap: SPACING.xxs },
   attributes: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -77,5 +71,6 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  stackedFooter: { alignItems: 'flex-start', gap: SPACING.sm },
   star: { position: 'absolute', top: SPACING.md, right: SPACING.xs },
 });

@@ -2,9 +2,10 @@ import type { IpoListItem } from '@lotbook/core';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { FeedRefreshControl } from '../../components/ipo/FeedRefreshControl';
+import { ScrollContent } from '../../components/ScrollContent';
 import { VirtualList } from '../../components/VirtualList';
 import { SCREEN_PADDING } from '../../theme/metrics';
 import { IpoCard } from './IpoCard';
@@ -27,14 +28,7 @@ export function IpoCardList({ items, emptyState }: IpoCardListProps): ReactNode 
   useScrollToTop(listRef);
 
   if (items.length === 0) {
-    return (
-      <ScrollView
-        refreshControl={<FeedRefreshControl />}
-        contentContainerStyle={styles.emptyContent}
-      >
-        {emptyState}
-      </ScrollView>
-    );
+    return <ScrollContent refreshControl={<FeedRefreshControl />}>{emptyState}</ScrollContent>;
   }
   return (
     <VirtualList
@@ -50,5 +44,4 @@ export function IpoCardList({ items, emptyState }: IpoCardListProps): ReactNode 
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_PADDING },
-  emptyContent: { flexGrow: 1 },
 });

@@ -31,7 +31,7 @@ export function RecentSearches({ onSelect }: { onSelect: (query: string) => void
         <EmptyState
           icon="search-outline"
           title="Find an IPO"
-          hint="Type a company’s name or symbol. Your recent searches will appear here."
+          hint="Type a company’s name or symbol. Recent searches appear here."
         />
       ) : (
         <Section title="Recent searches">

@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useNowMs, useToday } from '../../stores/storeHooks';
 import { SPACING } from '../../theme/metrics';
 import type { TextVariant } from '../../theme/typography';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
 
 interface SearchResultRowProps {
@@ -42,6 +43,7 @@ export function SearchResultRow({ result, onOpen }: SearchResultRowProps): React
   const { ipo, matchedField } = result;
   const navigation = useAppNavigation();
   const isNarrowScreen = useIsNarrowScreen();
+  const hasLargeText = useHasLargeText();
   const status = getIpoStatus(ipo, useNowMs());
   const stage = formatIpoStage(ipo, status, useToday());
 
@@ -52,7 +54,7 @@ export function SearchResultRow({ result, onOpen }: SearchResultRowProps): React
   }
 
   return (
-    <View style={styles.row}>
+    <View style={hasLargeText ? styles.stackedRow : styles.row}>
       <Touchable onPress={() => openScreen('IpoDetail')} style={styles.summary}>
         {!isNarrowScreen && <Monogram name={ipo.name} />}
         <View style={styles.titles}>
@@ -85,8 +87,11 @@ export function SearchResultRow({ result, onOpen }: SearchResultRowProps): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  stackedRow: { alignItems: 'flex-start', paddingBottom: SPACING.md },
   summary: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

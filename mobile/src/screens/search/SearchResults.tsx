@@ -1,4 +1,4 @@
-import { formatNumber, searchIpos, type Ipo, type IpoSearchResult } from '@lotbook/core';
+import { formatCount, searchIpos, type Ipo, type IpoSearchResult } from '@lotbook/core';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -65,7 +65,7 @@ export function SearchResults({
           color="textMuted"
           style={styles.count}
         >
-          {formatNumber(results.length)} {results.length === 1 ? 'result' : 'results'}
+          {formatCount(results.length, 'result')}
         </Text>
       }
       keyboardDismissMode="on-drag"
@@ -79,5 +79,5 @@ export function SearchResults({
 }
 
 const styles = StyleSheet.create({
-  count: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+  count: { paddingVertical: SPACING.sm },
 });

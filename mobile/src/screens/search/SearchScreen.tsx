@@ -1,6 +1,6 @@
 import { addRecentSearch } from '@lotbook/core';
-import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { FeedGuard } from '../../components/ipo/FeedGuard';
@@ -16,6 +16,7 @@ const DEBOUNCE_DELAY_MS = 150;
 
 export function SearchScreen(): ReactNode {
   const updatePrefs = usePrefsStore((state) => state.updateValue);
+  const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const [query, setQuery] = useState('');
 
@@ -28,11 +29,17 @@ export function SearchScreen(): ReactNode {
     void updatePrefs((prefs) => addRecentSearch(prefs, text));
   }
 
+  function restartSearch(): void {
+    setText('');
+    inputRef.current?.focus();
+  }
+
   return (
     <Screen>
       <StackHeader
         title={
           <SearchField
+            ref={inputRef}
             label="Company or symbol"
             value={text}
             onChangeText={setText}
@@ -52,7 +59,7 @@ export function SearchScreen(): ReactNode {
                 ipos={ipos}
                 query={query}
                 onOpenResult={saveRecentSearch}
-                onClear={() => setText('')}
+                onClear={restartSearch}
               />
             )
           }

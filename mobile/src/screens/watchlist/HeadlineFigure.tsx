@@ -16,6 +16,7 @@ import { Text } from '../../components/Text';
 import { useIsGmpIncluded } from '../../stores/storeHooks';
 import { getSignColor, type ColorToken } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
 
 type HeadlineFigureProps = Pick<IpoListItem, 'ipo' | 'status'>;
@@ -50,10 +51,13 @@ function selectFigure({ ipo, status }: HeadlineFigureProps, isGmpIncluded: boole
 /** The listing gain, otherwise GMP. A feed without GMP shows subscription or the minimum bid. */
 export function HeadlineFigure(props: HeadlineFigureProps): ReactNode {
   const isNarrowScreen = useIsNarrowScreen();
+  const hasLargeText = useHasLargeText();
   const figure = selectFigure(props, useIsGmpIncluded());
   if (figure === null) return null;
+  // With large text the figure wraps below the badge, where it has the card's full width.
+  const isStacked = isNarrowScreen && !hasLargeText;
   return (
-    <View style={isNarrowScreen ? styles.stacked : styles.inline}>
+    <View style={isStacked ? styles.stacked : styles.inline}>
       {typeof figure.label === 'string' ? (
         <Text variant="caption" color="textMuted">
           {figure.label}
@@ -69,6 +73,12 @@ export function HeadlineFigure(props: HeadlineFigureProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  inline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  inline: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
   stacked: { alignItems: 'flex-end', marginLeft: 'auto' },
 });

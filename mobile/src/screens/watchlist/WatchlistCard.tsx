@@ -12,7 +12,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { Monogram } from '../../components/ipo/Monogram';
+import { IpoCardHeader } from '../../components/ipo/IpoCardHeader';
 import { StageBadge } from '../../components/ipo/StageBadge';
 import { ReminderButton } from '../../components/reminders/ReminderButton';
 import { Text } from '../../components/Text';
@@ -46,24 +46,18 @@ export function WatchlistCard({ item, ipo, onRemove }: WatchlistCardProps): Reac
         onPress={() => navigation.navigate('IpoDetail', { ipoId: ipo.id })}
         style={styles.summary}
       >
-        <View style={styles.header}>
-          <Monogram name={ipo.name} />
-          <View style={styles.titles}>
-            <Text variant="heading" numberOfLines={3}>
-              {ipo.name}
-            </Text>
-            <Text variant="caption" color="textMuted">
-              {BOARD_LABELS[ipo.board]} ·{' '}
-              {priceBand === TO_BE_ANNOUNCED ? (
-                'Price TBA'
-              ) : (
-                <Text variant="figureCaption" color="textMuted">
-                  {priceBand}
-                </Text>
-              )}
-            </Text>
-          </View>
-        </View>
+        <IpoCardHeader name={ipo.name}>
+          <Text variant="caption" color="textMuted">
+            {BOARD_LABELS[ipo.board]} ·{' '}
+            {priceBand === TO_BE_ANNOUNCED ? (
+              'Price TBA'
+            ) : (
+              <Text variant="figureCaption" color="textMuted">
+                {priceBand}
+              </Text>
+            )}
+          </Text>
+        </IpoCardHeader>
         <View style={styles.stage}>
           <StageBadge ipo={ipo} status={status} countdown={countdown} />
           <HeadlineFigure ipo={ipo} status={status} />
@@ -79,8 +73,6 @@ export function WatchlistCard({ item, ipo, onRemove }: WatchlistCardProps): Reac
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.md },
-  header: { flexDirection: 'row', gap: SPACING.md, paddingRight: SPACING.xxl },
-  titles: { flex: 1, gap: SPACING.xxs },
   stage: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -14,18 +14,24 @@ import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../theme/metrics';
+import { useHasLargeText } from '../../../theme/useHasLargeText';
 
 const PREVIEW_ROW_COUNT = 5;
 
-function renderAnchor({ name, shares }: Anchor, index: number): ReactNode {
+function AnchorRow({ name, shares }: Anchor): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
-    <View key={index} accessible style={styles.row}>
+    <View accessible style={[styles.row, !hasLargeText && styles.inlineRow]}>
       <Text variant="label" color="textSecondary" style={styles.name}>
         {name}
       </Text>
       <Text variant="figureLabel">{formatNullable(shares, formatNumber)}</Text>
     </View>
   );
+}
+
+function renderAnchor(anchor: Anchor, index: number): ReactNode {
+  return <AnchorRow key={index} {...anchor} />;
 }
 
 export function AnchorsSection({ ipo }: { ipo: Ipo }): ReactNode {
@@ -63,6 +69,12 @@ export function AnchorsSection({ ipo }: { ipo: Ipo }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, paddingVertical: SPACING.md },
-  name: { flex: 1 },
+  row: { paddingVertical: SPACING.md },
+  inlineRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.lg,
+  },
+  name: { flexShrink: 1 },
 });

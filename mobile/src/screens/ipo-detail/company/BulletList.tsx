@@ -5,6 +5,9 @@ import { Icon, type IconName } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import type { ColorToken } from '../../../theme/colors';
 import { SPACING } from '../../../theme/metrics';
+import { useFontScale } from '../../../theme/useFontScale';
+
+const ICON_SIZE = 16;
 
 interface BulletListProps {
   title?: string;
@@ -14,6 +17,7 @@ interface BulletListProps {
 }
 
 export function BulletList({ title, items, icon, iconColor }: BulletListProps): ReactNode {
+  const fontScale = useFontScale();
   if (items.length === 0) return null;
   return (
     <View style={styles.list}>
@@ -25,7 +29,7 @@ export function BulletList({ title, items, icon, iconColor }: BulletListProps): 
       {items.map((item, index) => (
         <View key={index} style={styles.item}>
           <View style={styles.bullet}>
-            <Icon name={icon} size={16} color={iconColor} />
+            <Icon name={icon} size={ICON_SIZE * fontScale} color={iconColor} />
           </View>
           <Text color="textSecondary" style={styles.text}>
             {item}

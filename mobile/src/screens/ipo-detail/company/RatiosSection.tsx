@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { Section } from '../../../components/Section';
-import { Stat, StatRow } from '../../../components/Stat';
+import { StatGroup } from '../../../components/StatGroup';
 import { useIsNarrowScreen } from '../../../theme/useIsNarrowScreen';
 
 export function RatiosSection({ ratios }: Pick<Ipo, 'ratios'>): ReactNode {
@@ -16,25 +16,27 @@ export function RatiosSection({ ratios }: Pick<Ipo, 'ratios'>): ReactNode {
   return (
     <Section title="Key ratios">
       <Card>
-        <StatRow>
-          <Stat label="ROE" value={formatNullable(roe, formatPercent)} style={style} />
-          <Stat
-            label="Debt/equity"
-            value={formatNullable(debtEquity, (ratio) => formatNumber(ratio, { minDecimals: 2 }))}
-            style={style}
-          />
-          <Stat
-            label="P/E"
-            value={formatNullable(peIssue, (ratio) => formatNumber(ratio, { minDecimals: 1 }))}
-            style={style}
-          />
-          <Stat
-            label="Market cap"
-            value={formatNullable(marketCapCr, formatCrore)}
-            align={isNarrowScreen ? 'left' : 'right'}
-            style={style}
-          />
-        </StatRow>
+        <StatGroup
+          stats={[
+            { label: 'ROE', value: formatNullable(roe, formatPercent), style },
+            {
+              label: 'Debt/equity',
+              value: formatNullable(debtEquity, (ratio) => formatNumber(ratio, { minDecimals: 2 })),
+              style,
+            },
+            {
+              label: 'P/E',
+              value: formatNullable(peIssue, (ratio) => formatNumber(ratio, { minDecimals: 1 })),
+              style,
+            },
+            {
+              label: 'Market cap',
+              value: formatNullable(marketCapCr, formatCrore),
+              align: isNarrowScreen ? 'left' : 'right',
+              style,
+            },
+          ]}
+        />
       </Card>
     </Section>
   );

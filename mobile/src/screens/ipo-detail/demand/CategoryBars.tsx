@@ -11,7 +11,8 @@ import { createScale } from '../../../components/charts/chartGeometry';
 import { Text } from '../../../components/Text';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/themeHooks';
-import { getFigureWidth, useFontScale } from '../textMetrics';
+import { useFontScale } from '../../../theme/useFontScale';
+import { getFigureWidth } from '../getFigureWidth';
 
 const FULL_SUBSCRIPTION = 1;
 /** The longest bar stops short of the track's end, so that it does not read as a limit. */

@@ -12,7 +12,7 @@ interface LimitShortcutsProps {
   onSelect: (lotCount: number) => void;
 }
 
-/** Balances the rows, because plain wrapping leaves a lone chip on the last one. */
+/** Balances the rows, because plain wrapping leaves a single chip on the last one. */
 function splitIntoRows(limits: readonly CategoryLimit[]): (readonly CategoryLimit[])[] {
   if (limits.length <= MAX_CHIPS_PER_ROW) return [limits];
   const splitIndex = Math.floor(limits.length / 2);
@@ -34,7 +34,7 @@ export function LimitShortcuts({ limits, onSelect }: LimitShortcutsProps): React
 }
 
 const styles = StyleSheet.create({
-  // Takes back the chips' touch padding, and enough of the card's to fit three on a small phone.
+  // Offsets the chips' touch padding, and enough of the card's to fit three on a small phone.
   shortcuts: { marginVertical: -SPACING.xs, marginHorizontal: -SPACING.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 6 },
 });

@@ -8,12 +8,14 @@ import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { useNowMs } from '../../../stores/storeHooks';
 import { SPACING } from '../../../theme/metrics';
+import { useHasLargeText } from '../../../theme/useHasLargeText';
 import { useIsNarrowScreen } from '../../../theme/useIsNarrowScreen';
 import type { DetailProps } from '../DetailProps';
 
 /** The name, board, status and countdown. On a narrow screen the last three take the full width. */
 export function IpoIdentity({ ipo, status }: DetailProps): ReactNode {
   const isNarrowScreen = useIsNarrowScreen();
+  const hasLargeText = useHasLargeText();
   const countdown = getCountdown(ipo, getIndiaTime(useNowMs()));
   const attributes = (
     <View style={styles.attributes}>
@@ -26,7 +28,7 @@ export function IpoIdentity({ ipo, status }: DetailProps): ReactNode {
   return (
     <View style={styles.identity}>
       <View style={styles.nameRow}>
-        <Monogram name={ipo.name} size={isNarrowScreen ? 'regular' : 'large'} />
+        {!hasLargeText && <Monogram name={ipo.name} size={isNarrowScreen ? 'regular' : 'large'} />}
         <View style={styles.titles}>
           <Text role="heading" variant="title">
             {ipo.name}

@@ -9,22 +9,24 @@ import {
 import type { ReactNode } from 'react';
 
 import { Card } from '../../../components/Card';
-import { Stat, StatRow } from '../../../components/Stat';
+import { StatGroup } from '../../../components/StatGroup';
 import { getSignColor } from '../../../theme/colors';
 
 export function ListingGainPanel({ ipo, gain }: { ipo: Ipo; gain: ListingGain }): ReactNode {
   return (
     <Card variant="inset">
-      <StatRow>
-        <Stat label="Issue price" value={formatNullable(getIssuePrice(ipo), formatPrice)} />
-        <Stat label="Listed at" value={formatPrice(gain.listingPrice)} />
-        <Stat
-          label={gain.gainPaise < 0 ? 'Listing loss' : 'Listing gain'}
-          value={formatPercent(gain.gainPercent, { hasPlusSign: true })}
-          color={getSignColor(gain.gainPaise)}
-          align="right"
-        />
-      </StatRow>
+      <StatGroup
+        stats={[
+          { label: 'Issue price', value: formatNullable(getIssuePrice(ipo), formatPrice) },
+          { label: 'Listed at', value: formatPrice(gain.listingPrice) },
+          {
+            label: gain.gainPaise < 0 ? 'Listing loss' : 'Listing gain',
+            value: formatPercent(gain.gainPercent, { hasPlusSign: true }),
+            color: getSignColor(gain.gainPaise),
+            align: 'right',
+          },
+        ]}
+      />
     </Card>
   );
 }

@@ -1,14 +1,7 @@
-import { useWindowDimensions } from 'react-native';
-
-import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '../../theme/typography';
+import { TEXT_VARIANTS, type TextVariant } from '../../theme/typography';
 
 /** The advance of every Geist Mono character, as a fraction of the font size. */
 const CHARACTER_WIDTH_EM = 0.6;
-
-/** Returns the system text scale that `Text` applies. */
-export function useFontScale(): number {
-  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.normal);
-}
 
 /** Returns the unscaled width of the longest of `figures`, which aligns a column across rows. */
 export function getFigureWidth(figures: readonly string[], variant: TextVariant): number {
