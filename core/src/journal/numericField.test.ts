@@ -35,11 +35,15 @@ it('returns null or a finite, non-negative number for any text', () => {
 });
 
 it('parses every formatted price back to the same number', () => {
-  const property = fc.property(fc.integer({ min: 0, max: 1e12 }), (microRupees) => {
-    const price = microRupees / 1e6;
+  const property = fc.property(fc.integer({ min: 0, max: 1e15 }), (nanoRupees) => {
+    const price = nanoRupees / 1e9;
 
     expect(parseNumericField(formatNumericField(price))).toBe(price);
   });
 
   fc.assert(property, { seed: 1 });
+});
+
+it('formats a large amount without representation error', () => {
+  expect(formatNumericField(123_456_789.12)).toBe('123456789.12');
 });

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
+import { MAX_PRICE_DECIMALS } from '../money';
+
 const PLAIN_NUMBER = /^(\d+\.?\d*|\.\d+)$/;
 const GROUPED_NUMBER = /^([1-9]\d?(,\d\d)*|[1-9]\d{0,2}(,\d{3})*),\d{3}(\.\d*)?$/;
 // iOS's decimal pad offers only a comma in some regions.
 const DECIMAL_COMMA_NUMBER = /^\d*,\d{1,2}$/;
-const MAX_FIELD_DECIMALS = 6;
 
 function toPlainNumberText(text: string): string | null {
   if (PLAIN_NUMBER.test(text)) return text;
@@ -23,7 +24,9 @@ export function parseNumericField(text: string): number | null {
 
 /** Returns the text that `parseNumericField` reads as `value`, or "" for null. */
 export function formatNumericField(value: number | null): string {
-  return value === null ? '' : value.toFixed(MAX_FIELD_DECIMALS).replace(/\.?0+$/, '');
+  if (value === null) return '';
+  // `String` gives a tiny value an exponent, and `toFixed` shows a large one's representation error.
+  return value < 1 ? value.toFixed(MAX_PRICE_DECIMALS).replace(/\.?0+$/, '') : String(value);
 }
 
 const numericTextSchema = z.string().transform((text, context) => {

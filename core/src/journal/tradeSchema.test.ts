@@ -17,7 +17,7 @@ it.each([
   ['Quantity can be at most 1 crore', { qty: 10_000_001, buyPrice: 1, sellPrice: 1 }],
   ['Price must be more than 0', { buyPrice: 0 }],
   ['Price can be at most ₹10 lakh', { sellPrice: 1_000_000.01 }],
-  ['Use at most 6 decimals', { buyPrice: 1.0000001 }],
+  ['Use at most 9 decimals', { buyPrice: 1.0000000001 }],
   ['Sell value can be at most ₹100 crore', { qty: 10_000_000 }],
   ['Sell date can’t be before the buy date', { sellDate: '2027-01-10' }],
   ['Choose the buy date', { buyDate: '2026-02-30' }],

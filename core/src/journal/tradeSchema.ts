@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { CRORE, hasMaxDecimals, LAKH } from '../money';
+import { CRORE, hasMaxDecimals, LAKH, MAX_PRICE_DECIMALS } from '../money';
 import type { IsoDate } from '../time';
 import { chargeRatesSchema, type ChargeRates } from './chargeSettings';
 import { noteTextSchema } from './dayNoteSchema';
@@ -19,7 +19,10 @@ const price = z
   .number('Enter a price')
   .positive('Price must be more than 0')
   .max(MAX_TRADE_PRICE_RUPEES, 'Price can be at most ₹10 lakh')
-  .refine((value) => hasMaxDecimals(value, 6), 'Use at most 6 decimals');
+  .refine(
+    (value) => hasMaxDecimals(value, MAX_PRICE_DECIMALS),
+    `Use at most ${MAX_PRICE_DECIMALS} decimals`,
+  );
 
 const charge = z
   .number('Enter an amount')

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import {
+  calculateAveragePrice,
   calculateValuePaise,
   convertPaiseToRupees,
   convertRupeesToPaise,
@@ -32,4 +33,16 @@ it('converts paise to rupees and back without loss', () => {
   });
 
   fc.assert(property, { seed: 1 });
+});
+
+it('recovers the exact value from the average price of up to 1 crore shares', () => {
+  const shareCounts = fc.integer({ min: 1, max: 1e7 });
+  const values = fc.integer({ min: 1, max: 1e11 });
+  const property = fc.property(shareCounts, values, (shareCount, valuePaise) => {
+    const price = calculateAveragePrice(valuePaise, shareCount);
+
+    expect(calculateValuePaise(price, shareCount)).toBe(valuePaise);
+  });
+
+  fc.assert(property, { seed: 1, numRuns: 1000 });
 });

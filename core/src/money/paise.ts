@@ -1,9 +1,12 @@
 export const PAISE_PER_RUPEE = 100;
-const MICRO_RUPEES_PER_RUPEE = 1_000_000;
-const MICRO_RUPEES_PER_PAISA = MICRO_RUPEES_PER_RUPEE / PAISE_PER_RUPEE;
 export const LAKH = 100_000;
 export const CRORE = 100 * LAKH;
 
+/** Enough for the average price of 1 crore shares to give their exact value. */
+export const MAX_PRICE_DECIMALS = 9;
+
+const NANO_RUPEES_PER_RUPEE = 10 ** MAX_PRICE_DECIMALS;
+const NANO_RUPEES_PER_PAISA = NANO_RUPEES_PER_RUPEE / PAISE_PER_RUPEE;
 const PERCENT_SCALE = 1_000_000;
 
 /**
@@ -22,14 +25,10 @@ export function scaleInteger(value: number, numerator: number, denominator: numb
   return 2 * remainder >= denominator ? quotient + 1 : quotient;
 }
 
-/** Exact for `rupees` with at most 6 decimals. */
-function convertRupeesToMicroRupees(rupees: number): number {
-  return Math.round(rupees * MICRO_RUPEES_PER_RUPEE);
-}
-
 /** Returns the value of `shareCount` shares at `priceRupees`, rounded half-up to the paisa. */
 export function calculateValuePaise(priceRupees: number, shareCount: number): number {
-  return scaleInteger(convertRupeesToMicroRupees(priceRupees), shareCount, MICRO_RUPEES_PER_PAISA);
+  const priceNanoRupees = Math.round(priceRupees * NANO_RUPEES_PER_RUPEE);
+  return scaleInteger(priceNanoRupees, shareCount, NANO_RUPEES_PER_PAISA);
 }
 
 export function convertRupeesToPaise(rupees: number): number {
@@ -40,9 +39,12 @@ export function convertPaiseToRupees(paise: number): number {
   return paise / PAISE_PER_RUPEE;
 }
 
-/** Returns the price per share in rupees, rounded half-up to 6 decimals. */
+/** Returns the price in rupees from which `calculateValuePaise` gives exactly `valuePaise`. */
 export function calculateAveragePrice(valuePaise: number, shareCount: number): number {
-  return scaleInteger(valuePaise, MICRO_RUPEES_PER_PAISA, shareCount) / MICRO_RUPEES_PER_RUPEE;
+  // A scale of at least `shareCount` keeps the rounding error of all the shares below half a paisa.
+  let scale = 1;
+  while (scale < shareCount) scale *= 10;
+  return scaleInteger(valuePaise, scale, shareCount) / (scale * PAISE_PER_RUPEE);
 }
 
 /** Returns `percent` (at most 6 decimals) of `paise`, rounded half-up to the paisa. */

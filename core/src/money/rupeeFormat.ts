@@ -1,7 +1,5 @@
 import { formatNumber, type NumberFormatOptions } from './numberFormat';
-import { convertPaiseToRupees, CRORE, LAKH } from './paise';
-
-const MAX_PRICE_DECIMALS = 6;
+import { convertPaiseToRupees, CRORE, LAKH, MAX_PRICE_DECIMALS } from './paise';
 
 // Each threshold is the amount from which the next smaller unit would round up to this unit.
 const COMPACT_UNITS = [
