@@ -1,6 +1,7 @@
 import { buildBackup } from '../../test/buildBackup';
 import { buildOpenTrade, buildTrade, buildTradeContext } from '../../test/buildTrade';
 import { importRows } from '../../test/importTradebook';
+import { reopenTrade } from '../../test/reopenTrade';
 import { buildBuy, buildSell } from '../../test/tradebookFiles';
 import { sellPart } from '../journal';
 import { planRestore } from './planRestore';
@@ -38,6 +39,17 @@ describe('imported trades', () => {
 
   it('restores trades that share one fill', () => {
     const plan = planRestore(buildBackup({ trades: importRows(rows) }), buildBackup());
+
+    expect(plan.trades).toHaveLength(2);
+  });
+
+  it('restores a reopened trade and the trade to which an import assigned its sale', () => {
+    const sale = buildSell(10, 230, 9);
+    const [trade] = importRows([buildBuy(10, 210, 2), sale]);
+    const position = reopenTrade({ ...trade, note: 'Still held' });
+    const trades = importRows([buildBuy(10, 200, 1), sale], [position]);
+
+    const plan = planRestore(buildBackup({ trades }), buildBackup());
 
     expect(plan.trades).toHaveLength(2);
   });

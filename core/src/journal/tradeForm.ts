@@ -4,6 +4,7 @@ import { toIsoTimestamp, type IsoDate } from '../time';
 import { getChargeRates, type ChargeRates, type ChargeSettings } from './chargeSettings';
 import { formatRupeeField } from './formatRupeeField';
 import { createNumericFieldSchema, formatNumericField } from './numericField';
+import { getFillKeySide } from './tradebook/fill';
 import {
   CROSS_FIELD_FORM_CHECKS,
   tradeFieldsSchema,
@@ -103,13 +104,15 @@ export function convertFormToTrade(
   { chargeSettings, nowMs, createId }: TradeContext,
 ): Trade {
   const updatedAt = toIsoTimestamp(nowMs);
+  const isOpen = fields.sellDate === null;
+  const fills = existingTrade?.fills ?? [];
   return {
     ...existingTrade,
     ...fields,
     id: existingTrade?.id ?? createId(),
-    chargeSettings:
-      fields.sellDate === null ? null : getEffectiveRates(existingTrade, chargeSettings),
-    fills: existingTrade?.fills ?? [],
+    chargeSettings: isOpen ? null : getEffectiveRates(existingTrade, chargeSettings),
+    // A reopened trade releases its sales, which a later import may assign to another trade.
+    fills: isOpen ? fills.filter(({ key }) => getFillKeySide(key) === 'BUY') : fills,
     createdAt: existingTrade?.createdAt ?? updatedAt,
     updatedAt,
   };

@@ -1,5 +1,6 @@
 import { buildBackup } from '../../../../test/buildBackup';
 import { importRows, planCsv, planRows } from '../../../../test/importTradebook';
+import { reopenTrade } from '../../../../test/reopenTrade';
 import { buildBuy, buildGrowwCsv, buildSell } from '../../../../test/tradebookFiles';
 import { parseBackup, planRestore, serializeBackup } from '../../../backup';
 import { DEFAULT_CHARGE_SETTINGS } from '../../chargeSettings';
@@ -92,9 +93,8 @@ it('does not sell a position that is held at another broker', () => {
 it('closes a trade again after the user cleared its sale', () => {
   const rows = buildRoundTrips(['A']);
   const [trade] = importRows(rows);
-  const reopened = { ...trade, sellPrice: null, sellDate: null, chargeSettings: null };
 
-  expect(importRows(rows, [reopened])).toEqual([trade]);
+  expect(importRows(rows, [reopenTrade(trade)])).toEqual([trade]);
 });
 
 describe('an older file imported after a newer one', () => {

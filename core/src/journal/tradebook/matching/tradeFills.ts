@@ -3,9 +3,7 @@ import type { FillReference, Trade } from '../../tradeSchema';
 import { getFillKeySide, parseFillKey, type FillSide } from '../fill';
 import { createAllocator, createLeg, sumBy, type FillPortion, type Leg } from './leg';
 
-/** A trade that the user reopened no longer accounts for the sales that it references. */
 export function listReferences(trade: Trade, side: FillSide): FillReference[] {
-  if (side === 'SELL' && trade.sellDate === null) return [];
   return trade.fills.filter(({ key }) => getFillKeySide(key) === side);
 }
 
