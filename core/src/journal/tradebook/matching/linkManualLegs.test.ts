@@ -5,15 +5,15 @@ import { sellPart } from '../../sellPart';
 
 const PURCHASE = buildBuy(100, 200, 1);
 
-function sellByHand(qty, sellDate) {
+function enterManualSale(qty, sellDate) {
   const [position] = importRows([PURCHASE]);
   const sale = { qty, sellPrice: 230, sellDate };
   const { closedTrade, openTrade } = sellPart(position, sale, buildTradeContext());
   return openTrade === null ? [closedTrade] : [closedTrade, openTrade];
 }
 
-it('recognises a purchase after its position is partly sold by hand', () => {
-  const trades = sellByHand(40, '2026-12-03');
+it('recognises a purchase after its position is partly sold manually', () => {
+  const trades = enterManualSale(40, '2026-12-03');
 
   expect(importRows([PURCHASE], trades)).toEqual(trades);
 });
@@ -22,7 +22,7 @@ it.each([
   ['its real date', '2026-12-03'],
   ['a date two days late', '2026-12-05'],
 ])('does not repeat a partial sale that was entered with %s', (_description, sellDate) => {
-  const trades = importRows([PURCHASE, buildSell(40, 231, 3)], sellByHand(40, sellDate));
+  const trades = importRows([PURCHASE, buildSell(40, 231, 3)], enterManualSale(40, sellDate));
 
   expect(trades).toMatchObject([
     { qty: 40, sellPrice: 230, sellDate },
@@ -30,16 +30,47 @@ it.each([
   ]);
 });
 
+describe('a sale of 40 on 3 December that was entered with 5 December', () => {
+  const sale = buildSell(40, 231, 3);
+  const enteredTrades = enterManualSale(40, '2026-12-05');
+
+  it.each([
+    ['the real date', 3],
+    ['the entered date', 5],
+  ])('is distinguished from another sale on %s', (_description, day) => {
+    const plan = planRows([PURCHASE, buildSell(30, 250, day), sale], enteredTrades);
+
+    expect(plan.trades).toMatchObject([
+      { qty: 30, sellPrice: 250 },
+      { qty: 30, sellPrice: null },
+    ]);
+  });
+
+  it('is not repeated when it is part of a larger order', () => {
+    const plan = planRows([PURCHASE, buildSell(50, 231, 3), buildSell(5, 250, 20)], enteredTrades);
+
+    expect(plan.trades.map((trade) => trade.qty)).toEqual([10, 5, 45]);
+  });
+});
+
+it('imports a sale of the same quantity weeks before an entered sale that the file does not span', () => {
+  const rows = [PURCHASE, buildSell(40, 210, 3), buildBuy(1, 9, 27, { symbol: 'TCS' })];
+
+  const plan = planRows(rows, enterManualSale(40, '2026-12-28'));
+
+  expect(plan.trades[0]).toMatchObject({ qty: 40, sellPrice: 210 });
+});
+
 it('closes the rest of a position from a file that starts after the entered sale', () => {
-  const trades = importRows([buildSell(50, 240, 4)], sellByHand(50, '2026-12-03'));
+  const trades = importRows([buildSell(50, 240, 4)], enterManualSale(50, '2026-12-03'));
 
   expect(trades.map((trade) => trade.sellPrice)).toEqual([230, 240]);
 });
 
-it('does not report the sales of a position closed by hand as unmatched', () => {
+it('does not report the sales of a position closed manually as unmatched', () => {
   const rows = [buildSell(30, 230, 3), buildSell(70, 230, 4)];
 
-  expect(planRows(rows, sellByHand(100, '2026-12-28'))).toMatchObject({
+  expect(planRows(rows, enterManualSale(100, '2026-12-28'))).toMatchObject({
     trades: [],
     unmatchedSales: [],
     alreadyImportedFillCount: 2,
@@ -54,7 +85,7 @@ it('does not open a position for a purchase that was entered in an earlier previ
   expect(importRows([PURCHASE], trades)).toMatchObject([{ qty: 100, sellPrice: 230 }]);
 });
 
-describe('a trade entered wholly by hand', () => {
+describe('a trade with both legs entered manually', () => {
   const trade = buildTrade({
     symbol: 'Infy',
     qty: 100,
@@ -68,7 +99,13 @@ describe('a trade entered wholly by hand', () => {
     expect(trades).toEqual([{ ...trade, fills: expect.any(Array) }]);
   });
 
-  it('is independent of fills on other dates', () => {
+  it('is not repeated by fills with its quantity and prices on nearby dates', () => {
+    const rows = [buildBuy(100, 100, 1, { date: '2026-11-30' }), buildSell(100, 110, 2)];
+
+    expect(importRows(rows, [trade])).toEqual([{ ...trade, fills: expect.any(Array) }]);
+  });
+
+  it('is independent of fills with other prices on other dates', () => {
     expect(importRows([buildBuy(100, 200, 2), buildSell(100, 230, 4)], [trade])).toHaveLength(2);
   });
 });

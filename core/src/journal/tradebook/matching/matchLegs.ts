@@ -49,7 +49,8 @@ function matchLegs(buys: readonly Leg[], sells: readonly Leg[], isIntraday: bool
   return result;
 }
 
-function groupIntoLegs(portions: readonly FillPortion[], side: FillSide): Leg[] {
+/** Returns one leg for each date with shares on `side`, oldest first. */
+export function groupIntoLegs(portions: readonly FillPortion[], side: FillSide): Leg[] {
   const sortedPortions = portions
     .filter((portion) => portion.fill.side === side)
     .sort((first, second) => compareFillTimes(first.fill, second.fill));
