@@ -30,6 +30,17 @@ it.each([
   ]);
 });
 
+it.each([30, 40])(
+  'distinguishes an entered sale of 40 from a later order of %i on its date',
+  (qty) => {
+    const rows = [PURCHASE, buildSell(40, 231, 3), buildSell(qty, 250, 3, { time: '15:00:00' })];
+
+    const plan = planRows(rows, enterManualSale(40, '2026-12-03'));
+
+    expect(plan.trades[0]).toMatchObject({ qty, sellPrice: 250 });
+  },
+);
+
 describe('a sale of 40 on 3 December that was entered with 5 December', () => {
   const sale = buildSell(40, 231, 3);
   const enteredTrades = enterManualSale(40, '2026-12-05');

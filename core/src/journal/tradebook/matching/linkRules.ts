@@ -41,6 +41,12 @@ function countDaysFrom(date: IsoDate, leg: Leg): number {
   return Math.abs(countDaysBetween(date, leg.date));
 }
 
+/** Returns the distance between the price entered on `side` of `trade` and the average of `leg`. */
+function getPriceGapPaise(trade: Trade, side: FillSide, leg: Leg): number {
+  const price = side === 'BUY' ? trade.buyPrice : (trade.sellPrice ?? 0);
+  return Math.abs(getValuePaise(leg.portions) - calculateValuePaise(price, leg.qty)) / leg.qty;
+}
+
 function sortByNearestDate(legs: readonly Leg[], date: IsoDate): Leg[] {
   return [...legs].sort(
     (first, second) => countDaysFrom(date, first) - countDaysFrom(date, second),
@@ -64,11 +70,16 @@ function listNearbyLegs(legs: readonly Leg[], date: IsoDate, qty: number): Leg[]
 function createSameDateFinder({ portions }: LinkContext): CandidateFinder {
   return (trade, side) => {
     const date = side === 'BUY' ? trade.buyDate : trade.sellDate;
-    const candidates = portions.filter(({ fill }) => fill.date === date && fill.side === side);
-    const isCovered = sumBy(candidates, ({ qty }) => qty) >= trade.qty;
-    if (side === 'SELL' && hasManualSale(trade) && !isCovered) return [];
+    if (date === null) return [];
+    const dayPortions = portions.filter(({ fill }) => fill.date === date && fill.side === side);
     // `portions` lists a day's intraday shares before its delivery shares.
-    return isSameDayTrade(trade) ? candidates : candidates.reverse();
+    const day = createLeg(date, isSameDayTrade(trade) ? dayPortions : dayPortions.reverse());
+    if (side === 'SELL' && hasManualSale(trade) && day.qty < trade.qty) return [];
+    const getGapPaise = (leg: Leg): number => getPriceGapPaise(trade, side, leg);
+    const orders = splitIntoOrders(day)
+      .filter((order) => order.qty === trade.qty)
+      .sort((first, second) => getGapPaise(first) - getGapPaise(second));
+    return listFillPortions([...orders, day]);
   };
 }
 
@@ -77,12 +88,9 @@ function createSamePriceFinder({ portions, period }: LinkContext): CandidateFind
   const legsBySide = { BUY: groupIntoLegs(portions, 'BUY'), SELL: groupIntoLegs(portions, 'SELL') };
   return (trade, side) => {
     const date = side === 'BUY' ? trade.buyDate : trade.sellDate;
-    const price = side === 'BUY' ? trade.buyPrice : trade.sellPrice;
-    if (date === null || price === null || date < period.startDate) return [];
-    const valuePaise = calculateValuePaise(price, trade.qty);
-    const hasSamePrice = (leg: Leg): boolean =>
-      Math.abs(getValuePaise(leg.portions) - valuePaise) < leg.qty;
-    return listFillPortions(listNearbyLegs(legsBySide[side], date, trade.qty).filter(hasSamePrice));
+    if (date === null || date < period.startDate) return [];
+    const legs = listNearbyLegs(legsBySide[side], date, trade.qty);
+    return listFillPortions(legs.filter((leg) => getPriceGapPaise(trade, side, leg) < 1));
   };
 }
 
