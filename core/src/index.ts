@@ -1,4 +1,5 @@
 export * from './backup';
+export * from './collections';
 export * from './ipo';
 export * from './journal';
 export * from './money';

@@ -2,6 +2,9 @@ import { readFile } from 'node:fs/promises';
 
 import { ipoSchema, type Ipo } from '@lotbook/core';
 import { OperatorError } from '@lotbook/server';
+import { z } from 'zod';
+
+const feedFileSchema = z.object({ ipos: z.array(ipoSchema) }, 'expected {"ipos": [...]}');
 
 /** Returns every issue of a `{"ipos": [...]}` file, without an import's merging or history limit. */
 export async function readFeedFile(path: string): Promise<Ipo[]> {
@@ -12,11 +15,10 @@ export async function readFeedFile(path: string): Promise<Ipo[]> {
     throw new OperatorError(`Cannot read FEED_FILE ${path} as JSON. ${String(error)}`);
   }
 
-  const records = typeof json === 'object' && json !== null && 'ipos' in json ? json.ipos : null;
-  const { data: ipos, error } = ipoSchema.array().safeParse(records);
-  if (error === undefined) return ipos;
+  const { data: feed, error } = feedFileSchema.safeParse(json);
+  if (error === undefined) return feed.ipos;
   const messages = error.issues.map(
-    (issue) => `FEED_FILE ${path}, ${['ipos', ...issue.path].join('.')}: ${issue.message}`,
+    (issue) => `FEED_FILE ${path}, ${issue.path.join('.')}: ${issue.message}`,
   );
   throw new OperatorError(messages.join('\n'));
 }

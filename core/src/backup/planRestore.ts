@@ -1,5 +1,5 @@
+import { groupBy, sumBy } from '../collections';
 import type { DayNote, Trade } from '../journal';
-import { groupBy } from '../journal/groupBy';
 import { splitPosition } from '../journal/splitPosition';
 import { parseFillKey } from '../journal/tradebook/fill';
 import { toIsoTimestamp } from '../time';
@@ -39,7 +39,7 @@ function deductLaterSales(newerTrades: readonly Trade[], deviceTrades: readonly 
     const laterParts = (soldPartsByPositionId.get(trade.id) ?? []).filter(
       (part) => Date.parse(part.createdAt) > Date.parse(trade.updatedAt),
     );
-    const soldQty = laterParts.reduce((total, part) => total + part.qty, 0);
+    const soldQty = sumBy(laterParts, (part) => part.qty);
     if (soldQty === 0) return [trade];
     if (soldQty >= trade.qty) return [];
     const [, unsoldPart] = splitPosition(trade, soldQty);

@@ -1,4 +1,4 @@
-import { parseNumericField } from '../journal/numericField';
+import { parseNumericField } from '../money';
 import { MAX_LOT_COUNT } from './ipoSchema';
 
 /** Returns null unless `text` is an integer from 1 to `MAX_LOT_COUNT`. */

@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import type { Ipo } from './ipoSchema';
 
 const RESERVED_CATEGORIES = ['qib', 'nii', 'retail'] as const;
@@ -14,6 +15,6 @@ export function getReservationSplit({ reservation }: Ipo): ReservationSplit {
     category,
     percent: reservation[`${category}Pct`] ?? 0,
   })).filter(({ percent }) => percent > 0);
-  const totalPercent = portions.reduce((sum, { percent }) => sum + percent, 0);
+  const totalPercent = sumBy(portions, ({ percent }) => percent);
   return { portions, remainingPercent: Math.max(Math.round(100 - totalPercent), 0) };
 }

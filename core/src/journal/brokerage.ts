@@ -6,7 +6,7 @@ import {
 } from '../money';
 import type { ChargeSettings } from './chargeSettings';
 import { hasIntradayRates } from './tradeResult';
-import type { Trade } from './tradeSchema';
+import type { TradeLegs } from './tradeSchema';
 
 /** Returns the brokerage on one order of `valuePaise`, before GST. */
 export function calculateOrderBrokeragePaise(
@@ -20,20 +20,29 @@ export function calculateOrderBrokeragePaise(
   return capRupees === 0 ? uncappedPaise : Math.min(uncappedPaise, convertRupeesToPaise(capRupees));
 }
 
-/**
- * Returns the `brokerage` of `trade` in rupees: one order per leg, plus the DP charge on a delivery
- * sale. An IPO allotment has no buy order.
- */
-export function estimateBrokerage(
-  trade: Pick<Trade, 'kind' | 'tradeType' | 'qty' | 'buyPrice' | 'sellPrice'>,
+function estimateOrderPaise(
+  priceRupees: number,
+  legs: TradeLegs,
   settings: ChargeSettings,
 ): number {
-  const isIntraday = hasIntradayRates(trade);
-  const calculateLegFeePaise = (priceRupees: number): number =>
-    calculateOrderBrokeragePaise(calculateValuePaise(priceRupees, trade.qty), isIntraday, settings);
+  const valuePaise = calculateValuePaise(priceRupees, legs.qty);
+  return calculateOrderBrokeragePaise(valuePaise, hasIntradayRates(legs), settings);
+}
 
-  const buyFeePaise = trade.kind === 'IPO' ? 0 : calculateLegFeePaise(trade.buyPrice);
-  if (trade.sellPrice === null) return convertPaiseToRupees(buyFeePaise);
-  const dpChargePaise = isIntraday ? 0 : convertRupeesToPaise(settings.dpCharge);
-  return convertPaiseToRupees(buyFeePaise + calculateLegFeePaise(trade.sellPrice) + dpChargePaise);
+/** Returns `paidRupees` plus the fees on the sale of `legs`: one order, and any DP charge. */
+export function addSaleBrokerage(
+  paidRupees: number,
+  legs: TradeLegs,
+  settings: ChargeSettings,
+): number {
+  if (legs.sellPrice === null) return paidRupees;
+  const orderPaise = estimateOrderPaise(legs.sellPrice, legs, settings);
+  const dpChargePaise = hasIntradayRates(legs) ? 0 : convertRupeesToPaise(settings.dpCharge);
+  return convertPaiseToRupees(convertRupeesToPaise(paidRupees) + orderPaise + dpChargePaise);
+}
+
+/** Returns the broker's fees on both `legs` in rupees. An IPO allotment has no buy order. */
+export function estimateBrokerage(legs: TradeLegs, settings: ChargeSettings): number {
+  const buyPaise = legs.kind === 'IPO' ? 0 : estimateOrderPaise(legs.buyPrice, legs, settings);
+  return addSaleBrokerage(convertPaiseToRupees(buyPaise), legs, settings);
 }

@@ -1,10 +1,8 @@
 import { z } from 'zod';
 
-import { LAKH } from '../money';
+import { createNumericFieldSchema, formatNumericField, formatRupeeField, LAKH } from '../money';
 import { estimateBrokerage } from './brokerage';
 import { chargeSettingsSchema, type ChargeSettings } from './chargeSettings';
-import { formatRupeeField } from './formatRupeeField';
-import { createNumericFieldSchema, formatNumericField } from './numericField';
 import { calculateTradeResult } from './tradeResult';
 import type { TradeType } from './tradeSchema';
 

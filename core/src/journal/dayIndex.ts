@@ -1,5 +1,5 @@
+import { groupBy } from '../collections';
 import { compareDates, type IsoDate } from '../time';
-import { groupBy } from './groupBy';
 import { calculateTradeResult } from './tradeResult';
 import { isClosedTrade, type ClosedTrade, type Trade } from './tradeSchema';
 

@@ -7,7 +7,6 @@ export * from './dayIndex';
 export * from './dayNoteSchema';
 export * from './ipoPrefill';
 export * from './journalRange';
-export * from './numericField';
 export * from './omitPaidDpCharge';
 export * from './rangeSummary';
 export * from './saleForm';

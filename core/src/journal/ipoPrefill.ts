@@ -1,7 +1,6 @@
 import { getIssuePrice, getMinLots, type Ipo } from '../ipo';
+import { formatNumericField, formatRupeeField, parseNumericField } from '../money';
 import type { IsoDate } from '../time';
-import { formatRupeeField } from './formatRupeeField';
-import { formatNumericField, parseNumericField } from './numericField';
 import { createEmptyTradeForm, type TradeFormValues } from './tradeForm';
 import { MAX_SYMBOL_LENGTH, MAX_TRADE_QTY } from './tradeSchema';
 

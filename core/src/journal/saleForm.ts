@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { formatNumber } from '../money';
+import { createNumericFieldSchema, formatNumber, formatNumericField } from '../money';
 import type { IsoDate } from '../time';
+import { addSaleBrokerage } from './brokerage';
 import { getChargeRates, type ChargeSettings } from './chargeSettings';
-import { createNumericFieldSchema, formatNumericField } from './numericField';
 import { splitForSale, type Sale } from './sellPart';
-import { parseTradeLegs, type TradeFigures, type TradeLegs } from './tradeFigures';
+import { parseTradeLegs, type TradeFigures } from './tradeFigures';
 import {
   convertTradeToForm,
   createSellDateSchema,
@@ -17,8 +17,8 @@ import {
   MAX_LEG_RUPEES,
   tradeFieldsSchema,
   type Trade,
+  type TradeLegs,
 } from './tradeSchema';
-import { addSaleBrokerage } from './tradeSuggestions';
 
 export type SaleFormValues = Record<keyof Sale, string>;
 

@@ -2,9 +2,7 @@ import { z } from 'zod';
 
 import type { ChargeRates } from './chargeSettings';
 import { NUMERIC_FIELD_SCHEMAS, type TradeFormValues } from './tradeForm';
-import { MAX_LEG_RUPEES, tradeFieldsSchema, type Trade } from './tradeSchema';
-
-export type TradeLegs = Pick<Trade, 'kind' | 'tradeType' | 'qty' | 'buyPrice' | 'sellPrice'>;
+import { hasOversizedLeg, tradeFieldsSchema, type Trade, type TradeLegs } from './tradeSchema';
 
 /** The fields of a trade that determine its P&L. */
 export interface TradeFigures extends TradeLegs, Pick<Trade, 'brokerage' | 'taxOverride'> {
@@ -16,7 +14,7 @@ const { qty, buyPrice, sellPrice, brokerage, taxOverride } = NUMERIC_FIELD_SCHEM
 const legsSchema = tradeFieldsSchema
   .pick({ kind: true, tradeType: true })
   .extend({ qty, buyPrice, sellPrice })
-  .refine((legs) => Math.max(legs.buyPrice, legs.sellPrice ?? 0) * legs.qty <= MAX_LEG_RUPEES);
+  .refine((legs) => !hasOversizedLeg(legs));
 
 const chargesSchema = z.object({ brokerage, taxOverride });
 

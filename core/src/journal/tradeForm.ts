@@ -1,9 +1,8 @@
 import type { z } from 'zod';
 
+import { createNumericFieldSchema, formatNumericField, formatRupeeField } from '../money';
 import { toIsoTimestamp, type IsoDate } from '../time';
 import { getChargeRates, type ChargeRates, type ChargeSettings } from './chargeSettings';
-import { formatRupeeField } from './formatRupeeField';
-import { createNumericFieldSchema, formatNumericField } from './numericField';
 import { getFillKeySide } from './tradebook/fill';
 import {
   CROSS_FIELD_FORM_CHECKS,

@@ -7,17 +7,9 @@ import {
   scaleInteger,
 } from '../money';
 import type { ChargeRates } from './chargeSettings';
-import type { ClosedTrade, Trade } from './tradeSchema';
+import type { ClosedTrade, Trade, TradeLegs } from './tradeSchema';
 
-type ResultField =
-  | 'kind'
-  | 'tradeType'
-  | 'qty'
-  | 'buyPrice'
-  | 'sellPrice'
-  | 'brokerage'
-  | 'taxOverride'
-  | 'chargeSettings';
+type ResultField = keyof TradeLegs | 'brokerage' | 'taxOverride' | 'chargeSettings';
 
 type EstimatedCharges = Record<'brokerage' | 'stt' | 'exchange' | 'sebi' | 'stamp' | 'gst', number>;
 type OverriddenCharges = Record<'brokerage' | 'taxOverride', number>;

@@ -58,6 +58,7 @@ export const tradeFieldsSchema = z.object({
 });
 
 export type TradeFields = z.infer<typeof tradeFieldsSchema>;
+export type TradeLegs = Pick<TradeFields, 'kind' | 'tradeType' | 'qty' | 'buyPrice' | 'sellPrice'>;
 
 interface CrossFieldRule {
   /** Receives `message`. */
@@ -70,6 +71,10 @@ interface CrossFieldRule {
 
 function exceedsLegLimit(priceRupees: number | null, qty: number): boolean {
   return priceRupees !== null && priceRupees * qty > MAX_LEG_RUPEES;
+}
+
+export function hasOversizedLeg({ qty, buyPrice, sellPrice }: TradeLegs): boolean {
+  return exceedsLegLimit(buyPrice, qty) || exceedsLegLimit(sellPrice, qty);
 }
 
 const CROSS_FIELD_RULES: CrossFieldRule[] = [

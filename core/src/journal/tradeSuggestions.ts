@@ -1,21 +1,9 @@
-import { convertPaiseToRupees, convertRupeesToPaise } from '../money';
 import type { IsoDate } from '../time';
-import { estimateBrokerage } from './brokerage';
+import { addSaleBrokerage, estimateBrokerage } from './brokerage';
 import type { ChargeSettings } from './chargeSettings';
-import { parseTradeLegs, type TradeLegs } from './tradeFigures';
+import { parseTradeLegs } from './tradeFigures';
 import { formatBrokerageField, type TradeFormValues } from './tradeForm';
-import type { Trade } from './tradeSchema';
-
-/** Returns `paidRupees` plus the broker's fees on the sell leg of `legs`, in rupees. */
-export function addSaleBrokerage(
-  paidRupees: number,
-  legs: TradeLegs,
-  settings: ChargeSettings,
-): number {
-  const totalPaise = convertRupeesToPaise(estimateBrokerage(legs, settings));
-  const buyPaise = convertRupeesToPaise(estimateBrokerage({ ...legs, sellPrice: null }, settings));
-  return convertPaiseToRupees(convertRupeesToPaise(paidRupees) + totalPaise - buyPaise);
-}
+import type { Trade, TradeLegs } from './tradeSchema';
 
 function calculateSuggestedBrokerage(
   legs: TradeLegs | null,

@@ -1,9 +1,8 @@
 import Papa from 'papaparse';
 
-import { convertPaiseToRupees } from '../money';
+import { convertPaiseToRupees, formatNumericField } from '../money';
 import { compareDates, isDateInRange, type DateRange, type IsoDate } from '../time';
 import type { DayIndex } from './dayIndex';
-import { formatNumericField } from './numericField';
 import { listClosedTrades } from './rangeSummary';
 import { calculateTradeResult } from './tradeResult';
 import type { Trade } from './tradeSchema';

@@ -1,3 +1,4 @@
 export * from './numberFormat';
+export * from './numericField';
 export * from './paise';
 export * from './rupeeFormat';

@@ -13,6 +13,11 @@ export interface NumberFormatOptions {
   hasPlusSign?: boolean;
 }
 
+/** Removes binary representation error, so that 1.005 × 100 is 100.5 as it is in decimal. */
+export function roundToExactDigits(value: number): number {
+  return Number(value.toPrecision(MAX_EXACT_SIGNIFICANT_DIGITS));
+}
+
 /** Groups the last three digits, then every two: 1,23,45,678. */
 function groupIndianDigits(digits: string): string {
   return digits.replace(/(\d)(?=(\d\d)*\d{3}$)/g, '$1,');
@@ -26,11 +31,7 @@ function getSign(value: number, hasPlusSign: boolean): string {
 /** Formats with Indian digit grouping and a true minus sign. A value that rounds to 0 has no sign. */
 export function formatNumber(value: number, options: NumberFormatOptions = {}): string {
   const { minDecimals = 0, maxDecimals = minDecimals, prefix = '', hasPlusSign = false } = options;
-  // `toPrecision` removes binary representation error, so that 1.005 rounds up as a decimal would.
-  const scaledText = (Math.abs(value) * 10 ** maxDecimals).toPrecision(
-    MAX_EXACT_SIGNIFICANT_DIGITS,
-  );
-  const scaledValue = Math.round(Number(scaledText));
+  const scaledValue = Math.round(roundToExactDigits(Math.abs(value) * 10 ** maxDecimals));
   const digits = String(scaledValue).padStart(maxDecimals + 1, '0');
   const integerLength = digits.length - maxDecimals;
   const integerPart = groupIndianDigits(digits.slice(0, integerLength));

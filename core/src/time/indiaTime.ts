@@ -10,7 +10,7 @@ export interface IndiaTime {
   time: ClockTime;
 }
 
-const INDIA_OFFSET = '+05:30';
+export const INDIA_OFFSET = '+05:30';
 const INDIA_OFFSET_MS = (5 * 60 + 30) * MS_PER_MINUTE;
 
 export function getIndiaTime(instantMs: number): IndiaTime {

@@ -1,4 +1,4 @@
-import type { Ipo } from '@lotbook/core';
+import { sumBy, type Ipo } from '@lotbook/core';
 
 import type { IssueTerms } from './ipoSeed';
 import { countIssueLots } from './subscription';
@@ -35,7 +35,7 @@ const FUND_TYPES = [
 export function buildAnchors(terms: IssueTerms, anchorCount: number): Ipo['anchors'] {
   const anchorLotCount = countIssueLots(terms) * ANCHOR_FRACTION_OF_ISSUE;
   const weights = Array.from({ length: anchorCount }, (_, index) => 1 / (index + 4));
-  const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
+  const totalWeight = sumBy(weights, (weight) => weight);
   return weights.map((weight, index) => {
     // The list lengths are coprime, so 104 consecutive indexes give 104 distinct names.
     const nameIndex = terms.priceHigh + index;

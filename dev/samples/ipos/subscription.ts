@@ -1,10 +1,9 @@
-import { getIndiaDate, type Ipo } from '@lotbook/core';
+import { CRORE, getIndiaDate, type Ipo } from '@lotbook/core';
 
 import type { FinalDemand, IssueTerms } from './ipoSeed';
 import { roundToDecimals } from './roundToDecimals';
 import { listUpdateInstants, type Schedule } from './schedule';
 
-const RUPEES_PER_CRORE = 10_000_000;
 const EMPLOYEE_FRACTION_OF_ISSUE = 0.002;
 /** The fraction of the final demand that has arrived at each feed update of the bidding days. */
 const DEMAND_FRACTIONS = [0.01, 0.037, 0.08, 0.1654, 0.5, 1];
@@ -15,7 +14,7 @@ const BIG_NII_FACTOR = 1.1;
 type Reservation = Ipo['reservation'];
 
 export function countIssueLots(terms: IssueTerms): number {
-  return Math.floor((terms.issueSizeCr * RUPEES_PER_CRORE) / (terms.priceHigh * terms.lotSize));
+  return Math.floor((terms.issueSizeCr * CRORE) / (terms.priceHigh * terms.lotSize));
 }
 
 export function buildReservation(terms: IssueTerms, demand?: FinalDemand): Reservation {

@@ -3,6 +3,7 @@ import {
   getIndiaDate,
   getIndiaTime,
   getIpoStatus,
+  getOfficialUrl,
   type Ipo,
   type IsoDate,
 } from '@lotbook/core';
@@ -22,7 +23,7 @@ function hasMissedUpdate(ipo: Ipo, update: ScheduledUpdate, nowMs: number): bool
   return getIpoStatus(ipo, nowMs) === 'ONGOING' && wasDue && !isUpdated;
 }
 
-/** Gaps in the archive would bury those that users are about to see. */
+/** Older issues are not checked, so that their missing fields do not dominate the report. */
 function isRecent(ipo: Ipo, today: IsoDate): boolean {
   const lastDate = ipo.listingDate ?? ipo.closeDate ?? today;
   return ipo.issueState === 'ACTIVE' && countDaysBetween(lastDate, today) <= RECENT_DAY_COUNT;
@@ -37,7 +38,7 @@ function listMissingData(ipo: Ipo, nowMs: number): string[] {
   if (ipo.priceLow === null || ipo.priceHigh === null) names.push('price band');
   if (ipo.lotSize === null) names.push('lot size');
   if (ipo.closeDate === null) names.push('close date');
-  if (hasOpened && !ipo.links.registrar?.startsWith('https:')) names.push('registrar link');
+  if (hasOpened && getOfficialUrl(ipo, 'registrar') === null) names.push('registrar link');
   if (status === 'LISTED' && ipo.listingPrice === null) names.push('listing price');
   return names;
 }

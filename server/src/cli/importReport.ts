@@ -1,3 +1,5 @@
+import { formatCount } from '@lotbook/core';
+
 import type { ImportNotice } from '../import/ImportEntry';
 import { BLANK_IPO_FIELDS, isIpoFields } from '../import/IpoFields';
 import { isJsonEqual } from '../import/merge/isJsonEqual';
@@ -61,6 +63,6 @@ export function formatImportFailure({ notices }: ImportPlan): string {
   const noteLines = notices.filter(({ kind }) => kind === 'note').map(formatNotice);
   // A price band fills two fields, so its error arrives twice.
   const errorLines = new Set(notices.filter(({ kind }) => kind === 'error').map(formatNotice));
-  const summary = `${errorLines.size} ${errorLines.size === 1 ? 'error' : 'errors'}.`;
-  return [...noteLines, ...errorLines, `${summary} Nothing was written.`].join('\n');
+  const summary = `${formatCount(errorLines.size, 'error')}. Nothing was written.`;
+  return [...noteLines, ...errorLines, summary].join('\n');
 }

@@ -1,7 +1,7 @@
+import { INDIA_OFFSET } from '@lotbook/core';
 import { InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 
-const INDIA_OFFSET = '+05:30';
 const OFFSET_SUFFIX = /(?:Z|[+-]\d\d:\d\d)$/;
 
 const timestampSchema = z.union([

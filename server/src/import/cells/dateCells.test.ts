@@ -46,6 +46,6 @@ it.each([
   expect(parseClockTime(text)).toBe(time);
 });
 
-it.each(['25:00', 'noon'])('rejects the time %s', (text) => {
+it.each(['25:00', '17 AM', '5', 'noon'])('rejects the time %s', (text) => {
   expect(() => parseClockTime(text)).toThrow('is not a time');
 });

@@ -1,13 +1,14 @@
-import { getIndiaDate, type ClockTime, type IsoDate } from '@lotbook/core';
+import {
+  buildClockTime,
+  buildIsoDate,
+  getIndiaDate,
+  MONTHS_PER_YEAR,
+  type ClockTime,
+  type IsoDate,
+} from '@lotbook/core';
 import { z } from 'zod';
 
 import { CellError } from './CellError';
-
-const MONTH_NAMES =
-  'january february march april may june july august september october november december'.split(
-    ' ',
-  );
-const HOURS_PER_HALF_DAY = 12;
 
 const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
 const TIME_SUFFIX = /(?:T|,? )\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)?(?: ?[ap]m)?$/i;
@@ -26,11 +27,9 @@ const SERIAL_DATE = /^\d{5}(?: \d+)?$/;
 const WORKBOOK_DATE = /^\d{4}-(?<second>\d\d)-(?<first>\d\d)T00:00:00$/;
 /** A workbook's time cell is read with a placeholder date. */
 const TIME_OF_DAY =
-  /^(?:[\d-]{10}T)?(?<hour>\d\d?)(?:[:.](?<minute>\d\d)(?::\d\d)?)? ?(?:(?<period>[ap])\.?m\.?)?$/i;
+  /^(?:[\d-]{10}T)?(?<hour>\d\d?)(?:[:.](?<minute>[0-5]\d)(?::\d\d)?)? ?(?:(?<meridiem>[ap])\.?m\.?)?$/i;
 
-const isoDateSchema = z.iso.date();
 const timestampSchema = z.iso.datetime({ offset: true });
-const clockTimeSchema = z.iso.time();
 
 function normalizeDateText(text: string): string {
   return text
@@ -39,18 +38,6 @@ function normalizeDateText(text: string): string {
     .replace(ORDINAL_SUFFIX, '')
     .replace(/[\s,./–-]+/g, ' ')
     .toLowerCase();
-}
-
-function formatTwoDigits(value: string | number): string {
-  return String(value).padStart(2, '0');
-}
-
-function buildDate(year: string, month: string, day: string): IsoDate | null {
-  const fullYear = year.length === 2 ? `20${year}` : year;
-  const monthIndex = MONTH_NAMES.findIndex((name) => name.startsWith(month));
-  const monthNumber = monthIndex === -1 ? month : monthIndex + 1;
-  const date = `${fullYear}-${formatTwoDigits(monthNumber)}-${formatTwoDigits(day)}`;
-  return isoDateSchema.safeParse(date).data ?? null;
 }
 
 /** Reads an ISO date, a date with a month name, or a day-first numeric date. */
@@ -65,10 +52,10 @@ export function parseDate(text: string): IsoDate {
   }
 
   const parts = DATE_FORMATS.find((format) => format.test(dateText))?.exec(dateText)?.groups;
-  const { year = '', month = '', day = '' } = parts ?? {};
-  const date = buildDate(year, month, day);
+  const { year, month, day } = parts ?? {};
+  const date = buildIsoDate(year, month, day);
   if (date !== null) return date;
-  const isMonthFirst = NUMERIC_DATE.test(dateText) && buildDate(year, day, month) !== null;
+  const isMonthFirst = NUMERIC_DATE.test(dateText) && buildIsoDate(year, day, month) !== null;
   throw new CellError(
     text,
     isMonthFirst
@@ -87,16 +74,14 @@ export function isScheduleMonthFirst(dateTexts: readonly string[]): boolean {
     .filter((groups) => groups !== undefined);
   const firstNumbers = new Set(dates.map(({ first }) => Number(first)));
   const secondNumbers = new Set(dates.map(({ second }) => Number(second)));
-  const isFirstNumberMonth = Number(dates[0]?.first) <= MONTH_NAMES.length;
+  const isFirstNumberMonth = Number(dates[0]?.first) <= MONTHS_PER_YEAR;
   return isFirstNumberMonth && firstNumbers.size === 1 && secondNumbers.size > 1;
 }
 
 export function parseClockTime(text: string): ClockTime {
-  const { hour, minute = '00', period } = TIME_OF_DAY.exec(text)?.groups ?? {};
-  const periodStartHour = period?.toLowerCase() === 'p' ? HOURS_PER_HALF_DAY : 0;
-  const hourOfDay =
-    period === undefined ? Number(hour) : periodStartHour + (Number(hour) % HOURS_PER_HALF_DAY);
-  const time = `${formatTwoDigits(hourOfDay)}:${minute}`;
-  if (clockTimeSchema.safeParse(time).success) return time;
+  const { hour, minute, meridiem } = TIME_OF_DAY.exec(text)?.groups ?? {};
+  const time = buildClockTime(Number(hour), minute ?? '00', meridiem);
+  // A bare "5" could be 05:00 or 17:00.
+  if (time !== null && (minute !== undefined || meridiem !== undefined)) return time;
   throw new CellError(text, 'is not a time such as 17:00 or 5 PM');
 }

@@ -1,4 +1,4 @@
-import { CRORE, LAKH } from '@lotbook/core';
+import { CRORE, LAKH, roundToExactDigits } from '@lotbook/core';
 
 import { CellError } from './CellError';
 
@@ -7,7 +7,6 @@ export interface PriceBand {
   priceHigh: number;
 }
 
-const MAX_EXACT_SIGNIFICANT_DIGITS = 15;
 const CURRENCY_MARKS = /₹|\b(?:rs|re|inr)(?![a-z])\.?|\/-/gi;
 /** Digits are ungrouped, or grouped as in 1,200,000 or 12,00,000. */
 const DECIMAL_NUMBER =
@@ -20,11 +19,6 @@ const AMOUNT_UNITS = [
   { pattern: /(?<![a-z])(?:million|mn)s?\b\.?/i, rupees: 1e6 },
   { pattern: /(?<![a-z])(?:billion|bn)s?\b\.?/i, rupees: 1e9 },
 ];
-
-/** Removes binary representation error, so that 0.1 + 0.2 is stored as 0.3. */
-export function roundToExactDigits(value: number): number {
-  return Number(value.toPrecision(MAX_EXACT_SIGNIFICANT_DIGITS));
-}
 
 /** Parses `numberText`, which is `cellText` without its units. */
 function parseDigits(numberText: string, cellText: string): number {

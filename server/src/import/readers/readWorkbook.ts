@@ -1,8 +1,8 @@
+import { roundToExactDigits } from '@lotbook/core';
 import { unzipSync } from 'fflate';
 // The `node` entry streams the archive, and never settles for some damaged files.
 import readXlsxFile, { type Sheet } from 'read-excel-file/universal';
 
-import { roundToExactDigits } from '../cells/numberCells';
 import type { ImportEntry } from '../ImportEntry';
 import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from '../importLimits';
 import { findTable, MISSING_HEADER_MESSAGE } from './findTable';

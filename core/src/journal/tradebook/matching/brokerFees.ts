@@ -1,7 +1,7 @@
+import { groupBy } from '../../../collections';
 import { convertRupeesToPaise } from '../../../money';
 import { calculateOrderBrokeragePaise } from '../../brokerage';
 import type { ChargeSettings } from '../../chargeSettings';
-import { groupBy } from '../../groupBy';
 import type { Fill } from '../fill';
 import { createAllocator, getValuePaise, type Leg, type Portion } from './leg';
 import { matchIntraday, type MatchResult } from './matchLegs';

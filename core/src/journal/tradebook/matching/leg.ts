@@ -1,3 +1,4 @@
+import { sumBy } from '../../../collections';
 import { scaleInteger } from '../../../money';
 import type { IsoDate } from '../../../time';
 import type { Trade } from '../../tradeSchema';
@@ -24,10 +25,6 @@ export interface Leg {
   portions: readonly Portion[];
   /** The open position that holds these shares, if its own fields must carry over to a sale. */
   position: Trade | null;
-}
-
-export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
 export function createLeg(

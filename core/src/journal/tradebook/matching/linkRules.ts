@@ -1,16 +1,9 @@
+import { groupBy } from '../../../collections';
 import { calculateValuePaise } from '../../../money';
 import { countDaysBetween, isDateInRange, type DateRange, type IsoDate } from '../../../time';
-import { groupBy } from '../../groupBy';
 import { isClosedTrade, type ClosedTrade, type Trade } from '../../tradeSchema';
 import type { FillSide } from '../fill';
-import {
-  createLeg,
-  getValuePaise,
-  listFillPortions,
-  sumBy,
-  type FillPortion,
-  type Leg,
-} from './leg';
+import { createLeg, getValuePaise, listFillPortions, type FillPortion, type Leg } from './leg';
 import { groupIntoLegs, matchFifo, matchIntraday } from './matchLegs';
 import { isSameDayTrade } from './newPortions';
 import { createPositionLeg, listReferences } from './tradeFills';

@@ -1,5 +1,5 @@
+import { groupBy } from '../../../collections';
 import { compareDates } from '../../../time';
-import { groupBy } from '../../groupBy';
 import { compareFillTimes, type FillSide } from '../fill';
 import { createLeg, splitLeg, type FillPortion, type Leg } from './leg';
 

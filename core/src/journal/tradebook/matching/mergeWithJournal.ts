@@ -1,11 +1,11 @@
+import { groupBy, sumBy } from '../../../collections';
 import { compareDates, type DateRange, type IsoDate } from '../../../time';
 import type { ChargeSettings } from '../../chargeSettings';
-import { groupBy } from '../../groupBy';
 import { isClosedTrade, type Trade } from '../../tradeSchema';
 import { parseFillKey, type Fill } from '../fill';
 import { matchIntradayWithFees } from './brokerFees';
 import { inferDeliveryType } from './inferDeliveryType';
-import { sumBy, type FillPortion, type Leg } from './leg';
+import { type FillPortion, type Leg } from './leg';
 import { linkManualLegs } from './linkManualLegs';
 import { matchFifo, matchIntraday, type MatchResult } from './matchLegs';
 import { isSameDayTrade, listNewPortions } from './newPortions';

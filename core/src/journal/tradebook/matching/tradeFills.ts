@@ -1,7 +1,8 @@
+import { sumBy } from '../../../collections';
 import { calculateValuePaise, convertRupeesToPaise, scaleInteger } from '../../../money';
 import type { FillReference, Trade } from '../../tradeSchema';
 import { getFillKeySide, parseFillKey, type FillSide } from '../fill';
-import { createAllocator, createLeg, sumBy, type FillPortion, type Leg } from './leg';
+import { createAllocator, createLeg, type FillPortion, type Leg } from './leg';
 
 export function listReferences(trade: Trade, side: FillSide): FillReference[] {
   return trade.fills.filter(({ key }) => getFillKeySide(key) === side);

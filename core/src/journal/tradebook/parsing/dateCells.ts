@@ -1,37 +1,31 @@
-import { z } from 'zod';
+import {
+  addDaysToDate,
+  buildClockTime,
+  buildIsoDate,
+  MONTHS_PER_YEAR,
+  type IsoDate,
+} from '../../../time';
 
-import { addDaysToDate, type IsoDate } from '../../../time';
-
-const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const TIME = /(?:^|[T\s])(\d{1,2}):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?\s*([AP]M)?$/i;
 const YEAR_FIRST_DATE = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
 const YEAR_LAST_DATE = /^(\d{1,2})[-/. ](\d{1,2}|[a-z]{3,9})[-/. ](\d{4}|\d{2})$/i;
 // Spreadsheets write month-first dates only with slashes.
 const SLASH_DATE = /^(\d{1,2})\/(\d{1,2})\//;
-const MONTH_COUNT = 12;
 const SERIAL_DATE = /^\d{5}$/;
 const SERIAL_DATE_EPOCH = '1899-12-30';
-
-const isoDateSchema = z.iso.date();
 
 export type DateOrder = 'DAY_FIRST' | 'MONTH_FIRST';
 
 /** Returns the order that a slash date such as 25/02/2026 proves, or null if it proves none. */
 export function detectDateOrder(cell: string): DateOrder | null {
   const [, first, second] = SLASH_DATE.exec(cell) ?? [];
-  if (Number(first) > MONTH_COUNT) return 'DAY_FIRST';
-  return Number(second) > MONTH_COUNT ? 'MONTH_FIRST' : null;
+  if (Number(first) > MONTHS_PER_YEAR) return 'DAY_FIRST';
+  return Number(second) > MONTHS_PER_YEAR ? 'MONTH_FIRST' : null;
 }
 
 export function dependsOnDateOrder(cell: string): boolean {
   const [, first = 0, second = 0] = SLASH_DATE.exec(cell) ?? [];
   return Number(first) !== Number(second);
-}
-
-function buildDate(year = '', month = '', day = ''): IsoDate | null {
-  const monthNumber = Number(month) || MONTH_NAMES.indexOf(month.slice(0, 3).toLowerCase()) + 1;
-  const date = `${year.padStart(4, '20')}-${String(monthNumber).padStart(2, '0')}-${day.padStart(2, '0')}`;
-  return isoDateSchema.safeParse(date).data ?? null;
 }
 
 export function removeTime(cell: string): string {
@@ -42,20 +36,18 @@ export function removeTime(cell: string): string {
 export function parseDateText(text: string, order: DateOrder): IsoDate | null {
   if (SERIAL_DATE.test(text)) return addDaysToDate(SERIAL_DATE_EPOCH, Number(text));
   const yearFirst = YEAR_FIRST_DATE.exec(text);
-  if (yearFirst !== null) return buildDate(yearFirst[1], yearFirst[2], yearFirst[3]);
+  if (yearFirst !== null) return buildIsoDate(yearFirst[1], yearFirst[2], yearFirst[3]);
 
   const [, first, second, year] = YEAR_LAST_DATE.exec(text) ?? [];
   const isMonthFirst = order === 'MONTH_FIRST' && SLASH_DATE.test(text);
-  return isMonthFirst ? buildDate(year, first, second) : buildDate(year, second, first);
+  return isMonthFirst ? buildIsoDate(year, first, second) : buildIsoDate(year, second, first);
 }
 
 /** Returns the 12-hour or 24-hour time at the end of `cell` as `HH:mm:ss`. */
 export function parseTimeCell(cell: string): string | null {
   const match = TIME.exec(cell);
   if (match === null) return null;
-  const [, hourText, minute = '', second = '00', meridiem] = match;
-  let hour = Number(hourText);
-  if (hour > (meridiem === undefined ? 23 : 12)) return null;
-  if (meridiem !== undefined) hour = (hour % 12) + (meridiem.toUpperCase() === 'PM' ? 12 : 0);
-  return `${String(hour).padStart(2, '0')}:${minute}:${second}`;
+  const [, hour, minute = '', second = '00', meridiem] = match;
+  const time = buildClockTime(Number(hour), minute, meridiem);
+  return time === null ? null : `${time}:${second}`;
 }

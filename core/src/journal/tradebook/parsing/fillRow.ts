@@ -1,6 +1,5 @@
-import { convertRupeesToPaise, PAISE_PER_RUPEE } from '../../../money';
+import { convertRupeesToPaise, PAISE_PER_RUPEE, parseNumericField } from '../../../money';
 import type { IsoDate } from '../../../time';
-import { parseNumericField } from '../../numericField';
 import {
   MAX_LEG_RUPEES,
   MAX_SYMBOL_LENGTH,

@@ -1,4 +1,4 @@
-import { groupBy } from '../../groupBy';
+import { groupBy } from '../../../collections';
 import { createLeg, getValuePaise, type Leg } from '../matching/leg';
 import type { EtfTrade, ImportChoices } from './importChoices';
 import type { ResolvedMatch } from './resolveSales';

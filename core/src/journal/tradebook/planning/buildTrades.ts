@@ -1,11 +1,11 @@
+import { groupBy, sumBy } from '../../../collections';
 import { calculateAveragePrice, convertPaiseToRupees } from '../../../money';
 import type { IsoDate } from '../../../time';
 import type { ChargeRates } from '../../chargeSettings';
-import { groupBy } from '../../groupBy';
 import { splitPosition } from '../../splitPosition';
 import type { FillReference, Trade } from '../../tradeSchema';
 import { inferDeliveryType } from '../matching/inferDeliveryType';
-import { getValuePaise, sumBy, type Leg, type Portion } from '../matching/leg';
+import { getValuePaise, type Leg, type Portion } from '../matching/leg';
 import type { Match } from '../matching/matchLegs';
 import { countUnlinkedShares, listReferences } from '../matching/tradeFills';
 import type { ResolvedMatch } from './resolveSales';

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
+import { createNumericFieldSchema, formatRupeeField } from '../../../money';
 import type { IsoDate } from '../../../time';
-import { formatRupeeField } from '../../formatRupeeField';
-import { createNumericFieldSchema } from '../../numericField';
 import { MAX_LEG_RUPEES, tradeFieldsSchema, type Trade, type TradeKind } from '../../tradeSchema';
 
 const MIN_BUY_PRICE_RUPEES = 0.01;

@@ -1,16 +1,14 @@
 import { formatNumber } from '../../../money';
 import { formatDate } from '../../../time';
-import { MAX_LEG_RUPEES, MAX_TRADE_COUNT, MAX_TRADE_QTY, type Trade } from '../../tradeSchema';
+import { hasOversizedLeg, MAX_TRADE_COUNT, MAX_TRADE_QTY, type Trade } from '../../tradeSchema';
 import { createImportFailure, type ImportFailure } from '../importFailure';
 
 /** Keeps a stored trade well below the 2 MB that Android can read back. */
 const MAX_FILLS_PER_TRADE = 5000;
 
-function isTooLarge({ qty, buyPrice, sellPrice, fills }: Trade): boolean {
+function isTooLarge(trade: Trade): boolean {
   return (
-    qty > MAX_TRADE_QTY ||
-    qty * Math.max(buyPrice, sellPrice ?? 0) > MAX_LEG_RUPEES ||
-    fills.length > MAX_FILLS_PER_TRADE
+    trade.qty > MAX_TRADE_QTY || hasOversizedLeg(trade) || trade.fills.length > MAX_FILLS_PER_TRADE
   );
 }
 

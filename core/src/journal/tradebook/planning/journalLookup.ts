@@ -1,4 +1,4 @@
-import { groupBy } from '../../groupBy';
+import { groupBy } from '../../../collections';
 import { isClosedTrade, type Trade } from '../../tradeSchema';
 import { parseFillKey } from '../fill';
 

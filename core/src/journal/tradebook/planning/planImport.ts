@@ -1,7 +1,7 @@
+import { groupBy } from '../../../collections';
 import { toIsoTimestamp } from '../../../time';
 import { getChargeRates } from '../../chargeSettings';
 import type { TradeChanges } from '../../dayIndex';
-import { groupBy } from '../../groupBy';
 import type { TradeContext } from '../../tradeForm';
 import { calculateTradeResult, type TradeResult } from '../../tradeResult';
 import type { Trade } from '../../tradeSchema';

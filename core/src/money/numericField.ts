@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_PRICE_DECIMALS } from '../money';
+import { MAX_PRICE_DECIMALS } from './paise';
 
 const PLAIN_NUMBER = /^(\d+\.?\d*|\.\d+)$/;
 const GROUPED_NUMBER = /^([1-9]\d?(,\d\d)*|[1-9]\d{0,2}(,\d{3})*),\d{3}(\.\d*)?$/;
@@ -27,6 +27,11 @@ export function formatNumericField(value: number | null): string {
   if (value === null) return '';
   // `String` gives a tiny value an exponent, and `toFixed` shows a large one's representation error.
   return value < 1 ? value.toFixed(MAX_PRICE_DECIMALS).replace(/\.?0+$/, '') : String(value);
+}
+
+/** As `formatNumericField`, with a single decimal padded to paise: "95", "99.50", "333.333". */
+export function formatRupeeField(rupees: number | null): string {
+  return formatNumericField(rupees).replace(/\.\d$/, (decimals) => `${decimals}0`);
 }
 
 const numericTextSchema = z.string().transform((text, context) => {
