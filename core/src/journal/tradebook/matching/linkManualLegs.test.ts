@@ -57,6 +57,15 @@ describe('a sale of 40 on 3 December that was entered with 5 December', () => {
     ]);
   });
 
+  it.each([40, 50])(
+    'is recognised by its price despite a sale of %i on the entered date',
+    (qty) => {
+      const rows = [PURCHASE, buildSell(40, 230, 3), buildSell(qty, 250, 5)];
+
+      expect(planRows(rows, enteredTrades).trades[0]).toMatchObject({ qty, sellPrice: 250 });
+    },
+  );
+
   it('is not repeated when it is part of a larger order', () => {
     const plan = planRows([PURCHASE, buildSell(50, 231, 3), buildSell(5, 250, 20)], enteredTrades);
 

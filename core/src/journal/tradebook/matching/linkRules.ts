@@ -1,4 +1,4 @@
-import { groupBy } from '../../../collections';
+import { groupBy, sumBy } from '../../../collections';
 import { calculateValuePaise } from '../../../money';
 import { countDaysBetween, isDateInRange, type DateRange, type IsoDate } from '../../../time';
 import { isClosedTrade, type ClosedTrade, type Trade } from '../../tradeSchema';
@@ -34,12 +34,6 @@ function countDaysFrom(date: IsoDate, leg: Leg): number {
   return Math.abs(countDaysBetween(date, leg.date));
 }
 
-/** Returns the distance between the price entered on `side` of `trade` and the average of `leg`. */
-function getPriceGapPaise(trade: Trade, side: FillSide, leg: Leg): number {
-  const price = side === 'BUY' ? trade.buyPrice : (trade.sellPrice ?? 0);
-  return Math.abs(getValuePaise(leg.portions) - calculateValuePaise(price, leg.qty)) / leg.qty;
-}
-
 function sortByNearestDate(legs: readonly Leg[], date: IsoDate): Leg[] {
   return [...legs].sort(
     (first, second) => countDaysFrom(date, first) - countDaysFrom(date, second),
@@ -51,39 +45,40 @@ function splitIntoOrders({ date, portions }: Leg): Leg[] {
   return Array.from(orders, (order) => createLeg(date, order));
 }
 
-/** Returns the days and the orders of `legs` near `date` that have exactly `qty` shares. */
+/** Returns the days and the orders of `legs` near `date` that have `qty` shares, nearest first. */
 function listNearbyLegs(legs: readonly Leg[], date: IsoDate, qty: number): Leg[] {
-  return sortByNearestDate(legs, date)
-    .filter((leg) => countDaysFrom(date, leg) <= MAX_DATE_ERROR_DAYS)
+  const nearbyLegs = legs.filter((leg) => countDaysFrom(date, leg) <= MAX_DATE_ERROR_DAYS);
+  return sortByNearestDate(nearbyLegs, date)
     .flatMap((leg) => (leg.qty === qty ? leg : splitIntoOrders(leg)))
     .filter((leg) => leg.qty === qty);
+}
+
+/** Finds a day or an order with the entered quantity, and either the entered date or price. */
+function createSameQtyFinder({ portions, period }: LinkContext): CandidateFinder {
+  const legsBySide = { BUY: groupIntoLegs(portions, 'BUY'), SELL: groupIntoLegs(portions, 'SELL') };
+  return (trade, side) => {
+    const date = side === 'BUY' ? trade.buyDate : trade.sellDate;
+    const price = side === 'BUY' ? trade.buyPrice : trade.sellPrice;
+    if (date === null || price === null || date < period.startDate) return [];
+    const valuePaise = calculateValuePaise(price, trade.qty);
+    const getPriceGapPaise = (leg: Leg): number =>
+      Math.floor(Math.abs(getValuePaise(leg.portions) - valuePaise) / leg.qty);
+    const legs = listNearbyLegs(legsBySide[side], date, trade.qty)
+      .filter((leg) => leg.date === date || getPriceGapPaise(leg) === 0)
+      .sort((first, second) => getPriceGapPaise(first) - getPriceGapPaise(second));
+    return listFillPortions(legs);
+  };
 }
 
 /** Finds the shares on the entered date. Too few for a manual sale suggest that its date is wrong. */
 function createSameDateFinder({ portions }: LinkContext): CandidateFinder {
   return (trade, side) => {
     const date = side === 'BUY' ? trade.buyDate : trade.sellDate;
-    if (date === null) return [];
-    const dayPortions = portions.filter(({ fill }) => fill.date === date && fill.side === side);
+    const candidates = portions.filter(({ fill }) => fill.date === date && fill.side === side);
+    const isCovered = sumBy(candidates, ({ qty }) => qty) >= trade.qty;
+    if (side === 'SELL' && hasManualSale(trade) && !isCovered) return [];
     // `portions` lists a day's intraday shares before its delivery shares.
-    const day = createLeg(date, isSameDayTrade(trade) ? dayPortions : dayPortions.reverse());
-    if (side === 'SELL' && hasManualSale(trade) && day.qty < trade.qty) return [];
-    const getGapPaise = (leg: Leg): number => getPriceGapPaise(trade, side, leg);
-    const orders = splitIntoOrders(day)
-      .filter((order) => order.qty === trade.qty)
-      .sort((first, second) => getGapPaise(first) - getGapPaise(second));
-    return listFillPortions([...orders, day]);
-  };
-}
-
-/** Finds a nearby day or order with the entered quantity and, to the paisa, the entered price. */
-function createSamePriceFinder({ portions, period }: LinkContext): CandidateFinder {
-  const legsBySide = { BUY: groupIntoLegs(portions, 'BUY'), SELL: groupIntoLegs(portions, 'SELL') };
-  return (trade, side) => {
-    const date = side === 'BUY' ? trade.buyDate : trade.sellDate;
-    if (date === null || date < period.startDate) return [];
-    const legs = listNearbyLegs(legsBySide[side], date, trade.qty);
-    return listFillPortions(legs.filter((leg) => getPriceGapPaise(trade, side, leg) < 1));
+    return isSameDayTrade(trade) ? candidates : candidates.reverse();
   };
 }
 
@@ -118,8 +113,8 @@ function createUnmatchedFinder({ portions, trades }: LinkContext): CandidateFind
 
 /** Most certain first. Each rule applies to every trade before the next one does. */
 export const LINK_RULES = [
+  createSameQtyFinder,
   createSameDateFinder,
-  createSamePriceFinder,
   createNearestSaleFinder,
   createUnmatchedFinder,
 ];
