@@ -1,6 +1,8 @@
 import { buildTrade, buildTradeContext } from '../../../../test/buildTrade';
 import { importRows, planRows } from '../../../../test/importTradebook';
 import { buildBuy, buildSell } from '../../../../test/tradebookFiles';
+import { sumBy } from '../../../collections';
+import { calculateValuePaise } from '../../../money';
 import { sellPart } from '../../sellPart';
 
 const PURCHASE = buildBuy(100, 200, 1);
@@ -79,6 +81,19 @@ it('imports a sale of the same quantity weeks before an entered sale that the fi
   const plan = planRows(rows, enterManualSale(40, '2026-12-28'));
 
   expect(plan.trades[0]).toMatchObject({ qty: 40, sellPrice: 210 });
+});
+
+it('keeps the total cost when an earlier sale is imported after a manual sale', () => {
+  const purchases = [buildBuy(50, 100, 1), buildBuy(50, 200, 1)];
+  const sale = { qty: 20, sellPrice: 230, sellDate: '2026-12-05' };
+  const { closedTrade, openTrade } = sellPart(importRows(purchases)[0], sale, buildTradeContext());
+
+  const trades = importRows(
+    [buildSell(10, 220, 3), buildSell(20, 230, 5)],
+    [closedTrade, openTrade],
+  );
+
+  expect(sumBy(trades, ({ buyPrice, qty }) => calculateValuePaise(buyPrice, qty))).toBe(1_500_000);
 });
 
 it('closes the rest of a position from a file that starts after the entered sale', () => {

@@ -1,3 +1,4 @@
+import { calculateValuePaise } from '../../../money';
 import { isClosedTrade, type Trade } from '../../tradeSchema';
 import { mergeWithJournal, type SymbolHistory } from '../matching/mergeWithJournal';
 import { applyEtfOverrides } from './applyEtfOverrides';
@@ -23,10 +24,18 @@ export interface SymbolPlan {
   etfTrades: EtfTrade[];
 }
 
-function hasSameShares(first: Trade, second: Trade | undefined): boolean {
+function hasSameValue(firstPrice: number | null, secondPrice: number | null, qty: number): boolean {
+  return calculateValuePaise(firstPrice ?? 0, qty) === calculateValuePaise(secondPrice ?? 0, qty);
+}
+
+/** Matching again can move value and fees between trades that share a fill. */
+function hasSameFigures(first: Trade, second: Trade | undefined): boolean {
   return (
     first.qty === second?.qty &&
     first.sellDate === second.sellDate &&
+    hasSameValue(first.buyPrice, second.buyPrice, first.qty) &&
+    hasSameValue(first.sellPrice, second.sellPrice, first.qty) &&
+    first.brokerage === second.brokerage &&
     first.fills.length === second.fills.length &&
     first.fills.every(({ key, qty }, index) => {
       const reference = second.fills[index];
@@ -55,7 +64,7 @@ export function planSymbol(input: SymbolInput): SymbolPlan {
   const storedTrades = new Map(trades.map((trade) => [trade.id, trade]));
   const currentTrades = new Map(linkedTrades.map((trade) => [trade.id, trade]));
   const matchedTrades = builtTrades.filter(
-    (trade) => !hasSameShares(trade, currentTrades.get(trade.id)),
+    (trade) => !hasSameFigures(trade, currentTrades.get(trade.id)),
   );
   const deletedTrades = replacedTrades.filter((trade) => !builtIds.has(trade.id));
   for (const trade of [...matchedTrades, ...deletedTrades]) currentTrades.delete(trade.id);
