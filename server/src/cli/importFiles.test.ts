@@ -29,6 +29,14 @@ describeWithDatabase('importFiles', ({ database }) => {
     expect(await loadIpos(database)).toHaveLength(2500);
   });
 
+  it('reports an asOfMs in the future', async () => {
+    const asOfMs = Date.now() + 60_000;
+
+    const report = await runImport([writeFile('acme.csv', ACME_CSV)], { asOfMs });
+
+    expect(report).toContain('--as-of: the time is in the future');
+  });
+
   it('records no import when nothing changes', async () => {
     const path = writeFile('acme.csv', 'Company,Board\nAcme Ltd,SME');
     await runImport([path]);

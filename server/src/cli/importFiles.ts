@@ -2,6 +2,7 @@ import type { Database } from '../db/connectDatabase';
 import { runWriteTransaction } from '../db/feedRevision';
 import { applyImport } from '../db/importHistory';
 import { loadIpos } from '../db/ipoTable';
+import type { ImportNotice } from '../import/ImportEntry';
 import { planImport, type ImportPlan } from '../import/planImport';
 import { readImportFile } from '../import/readImportFile';
 import { OperatorError } from '../OperatorError';
@@ -13,6 +14,12 @@ interface ImportOptions {
   /** Defaults to the time at which the import obtains the write lock. */
   asOfMs?: number;
 }
+
+const FUTURE_AS_OF_NOTICE: ImportNotice = {
+  kind: 'note',
+  location: '--as-of',
+  message: 'the time is in the future, so imports dated before it will not replace these figures',
+};
 
 /** Imports `paths` in one transaction and returns the report. Any error cancels all of them. */
 export async function importFiles(
@@ -26,6 +33,7 @@ export async function importFiles(
     const plan = planImport(await loadIpos(connection), files, asOfMs ?? Date.now());
     const hasErrors = plan.notices.some(({ kind }) => kind === 'error');
     if (hasErrors) throw new OperatorError(formatImportFailure(plan));
+    if (asOfMs !== undefined && asOfMs > Date.now()) plan.notices.push(FUTURE_AS_OF_NOTICE);
     return plan;
   }
 
