@@ -77,4 +77,10 @@ describe('a position that was partly sold and then deleted', () => {
 
     expect(plan.trades).toEqual([openTrade]);
   });
+
+  it('does not return if its sold parts account for every share', () => {
+    const device = buildBackup({ trades: [{ ...closedTrade, qty: 100 }] });
+
+    expect(planRestore(buildBackup({ trades: [position] }), device).trades).toEqual([]);
+  });
 });

@@ -17,6 +17,12 @@ it('totals the trades of one sell date', () => {
   });
 });
 
+it('counts no win when charges exceed a gross profit', () => {
+  const index = buildDayIndex([buildTrade({ buyPrice: 100, sellPrice: 101, brokerage: 20 })]);
+
+  expect(findJournalDay(index, '2027-01-13').winCount).toBe(0);
+});
+
 it('lists open positions by latest purchase', () => {
   const index = buildDayIndex([
     buildOpenTrade({ id: 'older', buyDate: '2027-01-04' }),

@@ -41,6 +41,10 @@ it.each(['=1+1', '+1', '-75', '@SUM(A1)', '\tcell', '\rcell', '=1\n+1'])(
   },
 );
 
+it('escapes a symbol that starts like a formula', () => {
+  expect(exportRow(buildTrade({ symbol: '=1+1' })).symbol).toBe("'=1+1");
+});
+
 it('writes a negative net as a plain number', () => {
   expect(exportRow(buildTradeWithNet(-75)).net).toBe('-75.00');
 });

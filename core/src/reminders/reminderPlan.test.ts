@@ -33,7 +33,21 @@ it('plans a Monday listing for Sunday at 19:00 IST', () => {
   expect(reminders[3].fireAtMs).toBe(Date.parse('2027-01-17T13:30:00Z'));
 });
 
-it('words each reminder for its event', () => {
+it('plans only the soonest 60 reminders', () => {
+  const earlierIpos = Array.from({ length: 60 }, (_, index) => buildIpo({ id: `ipo-${index}` }));
+  const ipos = [buildIpo({ id: 'latest', openDate: '2027-01-12' }), ...earlierIpos];
+  const sources = {
+    watchlist: ipos.map(({ id }) => buildWatchItem({ ipoId: id, remindOpen: true })),
+    iposById: new Map(ipos.map((ipo) => [ipo.id, ipo])),
+    prefs: DEFAULT_PREFS,
+  };
+
+  const { reminders } = planReminders(sources, parseIndiaTime('2027-01-08 12:00'));
+
+  expect(reminders.map(({ id }) => id)).toEqual(earlierIpos.map(({ id }) => `${id}:open`));
+});
+
+it('gives each reminder the title and body of its event', () => {
   const { reminders } = planForIpo(buildIpo());
 
   expect(reminders.map(({ title, body }) => [title, body])).toEqual([
