@@ -5,7 +5,7 @@ import { calculateValuePaise, convertRupeesToPaise } from '../money';
 import { sellPart } from './sellPart';
 import { calculateTradeResult } from './tradeResult';
 
-function sell(position, qty, overrides = {}) {
+function sellShares(position, qty, overrides = {}) {
   const sale = { qty, sellPrice: 110, sellDate: '2027-01-13', ...overrides };
   return sellPart(position, sale, buildTradeContext());
 }
@@ -13,22 +13,22 @@ function sell(position, qty, overrides = {}) {
 it('gives each half of an allotment its own gross', () => {
   const allotment = buildOpenTrade({ kind: 'IPO', qty: 2400, buyPrice: 95 });
 
-  const monday = sell(allotment, 1200, { sellPrice: 130, sellDate: '2027-01-11' });
-  const wednesday = sell(monday.openTrade, 1200, { sellPrice: 120 });
+  const monday = sellShares(allotment, 1200, { sellPrice: 130, sellDate: '2027-01-11' });
+  const wednesday = sellShares(monday.openTrade, 1200, { sellPrice: 120 });
 
   expect(calculateTradeResult(monday.closedTrade).grossPaise).toBe(4_200_000);
   expect(calculateTradeResult(wednesday.closedTrade).grossPaise).toBe(3_000_000);
 });
 
 it('keeps the ID on the open part', () => {
-  expect(sell(buildOpenTrade(), 4)).toMatchObject({
+  expect(sellShares(buildOpenTrade(), 4)).toMatchObject({
     closedTrade: { id: 'new-1', qty: 4 },
     openTrade: { id: 'trade-1', qty: 6 },
   });
 });
 
 it('closes the position under its own ID when every share is sold', () => {
-  expect(sell(buildOpenTrade(), 10)).toMatchObject({
+  expect(sellShares(buildOpenTrade(), 10)).toMatchObject({
     closedTrade: { id: 'trade-1' },
     openTrade: null,
   });
@@ -40,7 +40,7 @@ it('assigns the earliest fills to the sold part', () => {
     { key: 'second', qty: 7 },
   ];
 
-  const { closedTrade, openTrade } = sell(buildOpenTrade({ fills }), 4);
+  const { closedTrade, openTrade } = sellShares(buildOpenTrade({ fills }), 4);
 
   expect(closedTrade.fills).toEqual([fills[0], { key: 'second', qty: 1 }]);
   expect(openTrade.fills).toEqual([{ key: 'second', qty: 6 }]);
@@ -58,7 +58,7 @@ it.each([
   const property = fc.property(qty, qty, fields, (soldQty, openQty, overrides) => {
     const position = buildOpenTrade({ ...overrides, qty: soldQty + openQty });
 
-    const { closedTrade, openTrade } = sell(position, soldQty);
+    const { closedTrade, openTrade } = sellShares(position, soldQty);
 
     expect(getPaise(closedTrade) + getPaise(openTrade)).toBe(getPaise(position));
   });
@@ -67,7 +67,7 @@ it.each([
 });
 
 it('adds the brokerage of the sale to the sold part only', () => {
-  expect(sell(buildOpenTrade({ brokerage: 0.25 }), 4, { brokerage: 0.2 })).toMatchObject({
+  expect(sellShares(buildOpenTrade({ brokerage: 0.25 }), 4, { brokerage: 0.2 })).toMatchObject({
     closedTrade: { brokerage: 0.3 },
     openTrade: { brokerage: 0.15 },
   });

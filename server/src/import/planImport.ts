@@ -80,7 +80,7 @@ function mergeFile(entries: readonly ImportEntry[], index: IpoIndex, asOfMs: num
 }
 
 /** True if the files changed the issue and changed it back, within the update that stored it. */
-function isOnlyRestamped(previousIpo: Ipo, nextIpo: Ipo, asOfMs: number): boolean {
+function hasOnlyTimestampChange(previousIpo: Ipo, nextIpo: Ipo, asOfMs: number): boolean {
   const { updatedAt } = previousIpo;
   if (updatedAt === null || Date.parse(updatedAt) < getUpdateStartMs(asOfMs)) return false;
   return isJsonEqual({ ...previousIpo, updatedAt: toIsoTimestamp(asOfMs) }, nextIpo);
@@ -90,7 +90,7 @@ function buildOutcome(previousIpo: Ipo | null, nextIpo: Ipo, asOfMs: number): Ip
   const change = { ipoId: nextIpo.id, previousIpo, nextIpo };
   if (previousIpo === null) return { ...change, kind: 'added' };
   const isUnchanged =
-    isJsonEqual(previousIpo, nextIpo) || isOnlyRestamped(previousIpo, nextIpo, asOfMs);
+    isJsonEqual(previousIpo, nextIpo) || hasOnlyTimestampChange(previousIpo, nextIpo, asOfMs);
   return { ...change, kind: isUnchanged ? 'unchanged' : 'changed' };
 }
 

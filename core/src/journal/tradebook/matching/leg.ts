@@ -46,7 +46,7 @@ export function listFillPortions(legs: readonly Leg[]): FillPortion[] {
 }
 
 /**
- * Returns a function that hands out `totalPaise` in proportion to the weight of each call. Once the
+ * Returns a function that allocates `totalPaise` in proportion to the weight of each call. Once the
  * weights reach `totalWeight`, the results add up to `totalPaise` exactly.
  */
 export function createAllocator(

@@ -14,7 +14,7 @@ import { countUnlinkedShares, createPositionLeg, restorePortions } from './trade
 /** What the file and the journal know about one symbol. */
 export interface SymbolHistory {
   fills: readonly Fill[];
-  /** The journal's trades that came from the same broker or were entered by hand. */
+  /** The journal's trades that came from the same broker or were entered manually. */
   trades: readonly Trade[];
   /** The dates that the whole file spans. */
   period: DateRange;

@@ -132,13 +132,13 @@ describe('a large file', () => {
     expect(fills.map((fill) => fill.qty)).toEqual(rows.map((row) => row.qty));
   });
 
-  it('numbers a bad row across chunks', () => {
+  it('numbers an invalid row across chunks', () => {
     expect(parseCsv(buildZerodhaCsv([...rows, buildBuy(0, 1, 1)])).message).toMatch(/^Row 2002 /);
   });
 });
 
 describe('invalid input', () => {
-  const withBadRow = (overrides) =>
+  const buildInvalidCsv = (overrides) =>
     buildZerodhaCsv([buildBuy(1, 9, 1), buildBuy(1, 9, 1, overrides)]);
 
   it.each([
@@ -148,17 +148,17 @@ describe('invalid input', () => {
     ['Zerodha file, but it has no “price” column', ZERODHA_CSV.replace('price', 'rate')],
     ['no executed trades', DHAN_HEADER],
     ['only derivatives', buildZerodhaCsv([buildBuy(75, 38, 1, { segment: 'FO' })])],
-    ['Row 3 has “1.5” where a whole quantity', withBadRow({ qty: 1.5 })],
-    ['Row 3 has “-9” where a price should be', withBadRow({ price: -9 })],
-    ['Row 3 has “0” where a price of ₹0.01', withBadRow({ price: 0 })],
-    ['Row 3 has “hold” where buy or sell should be', withBadRow({ side: 'hold' })],
-    ['Row 3 has nothing where a symbol should be', withBadRow({ symbol: '' })],
-    ['Row 3 has “2026-02-30” where a date should be', withBadRow({ date: '2026-02-30' })],
-    ['Row 3 has “EQ.” where the segment should be', withBadRow({ segment: 'EQ.' })],
-    ['where a time should be', withBadRow({ time: '25:00:00' })],
-    ['Row 3 is dated 16 Jan 2027, in the future', withBadRow({ date: '2027-01-16' })],
-    ['Row 3 has more cells than the header', withBadRow({ price: '1,500' })],
-    ['Row 3 has a misplaced quotation mark', withBadRow({ symbol: '"INFY' })],
+    ['Row 3 has “1.5” where a whole quantity', buildInvalidCsv({ qty: 1.5 })],
+    ['Row 3 has “-9” where a price should be', buildInvalidCsv({ price: -9 })],
+    ['Row 3 has “0” where a price of ₹0.01', buildInvalidCsv({ price: 0 })],
+    ['Row 3 has “hold” where buy or sell should be', buildInvalidCsv({ side: 'hold' })],
+    ['Row 3 has nothing where a symbol should be', buildInvalidCsv({ symbol: '' })],
+    ['Row 3 has “2026-02-30” where a date should be', buildInvalidCsv({ date: '2026-02-30' })],
+    ['Row 3 has “EQ.” where the segment should be', buildInvalidCsv({ segment: 'EQ.' })],
+    ['where a time should be', buildInvalidCsv({ time: '25:00:00' })],
+    ['Row 3 is dated 16 Jan 2027, in the future', buildInvalidCsv({ date: '2027-01-16' })],
+    ['Row 3 has more cells than the header', buildInvalidCsv({ price: '1,500' })],
+    ['Row 3 has a misplaced quotation mark', buildInvalidCsv({ symbol: '"INFY' })],
     ['Row 4 has nothing where the segment should be', `${ZERODHA_CSV}\nINFY,INE0`],
     ['could be day first or month first', buildDhanCsv([buildDhanRow('5/2/2026')])],
   ])('fails with "%s"', (expected, text) => {

@@ -5,7 +5,7 @@ const ETF = { symbol: 'AXISILVER', isin: 'INF846K011K1' };
 const PURCHASE = buildBuy(10, 300, 1, ETF);
 const SALE = buildSell(10, 320, 2, ETF);
 
-function overrideTax(taxOverride, rows, trades = []) {
+function buildOverrideOptions(taxOverride, rows, trades = []) {
   const entries = planRows(rows, trades).etfTrades.map(({ id }) => [id, taxOverride]);
   return { choices: { etfTaxOverrides: Object.fromEntries(entries) } };
 }
@@ -23,13 +23,13 @@ it.each([
 ])('imports an ETF trade with a tax override of %d', (taxOverride, expectedNetPaise) => {
   const rows = [PURCHASE, SALE];
 
-  expect(planRows(rows, [], overrideTax(taxOverride, rows)).pnlChange.netPaise).toBe(
+  expect(planRows(rows, [], buildOverrideOptions(taxOverride, rows)).pnlChange.netPaise).toBe(
     expectedNetPaise,
   );
 });
 
 describe('an imported ETF position', () => {
-  const trades = importRows([PURCHASE], [], overrideTax(0, [PURCHASE]));
+  const trades = importRows([PURCHASE], [], buildOverrideOptions(0, [PURCHASE]));
   const rows = [buildSell(4, 320, 2, ETF)];
 
   it('stays whole when its sale is left out', () => {
@@ -37,7 +37,7 @@ describe('an imported ETF position', () => {
   });
 
   it('is split when its sale has a tax override', () => {
-    expect(importRows(rows, trades, overrideTax(2, rows, trades))).toMatchObject([
+    expect(importRows(rows, trades, buildOverrideOptions(2, rows, trades))).toMatchObject([
       { qty: 6, sellDate: null },
       { qty: 4, taxOverride: 2 },
     ]);

@@ -41,7 +41,7 @@ function sumQty(items) {
   return items.reduce((sum, item) => sum + item.qty, 0);
 }
 
-function describeTrades(trades) {
+function serializeTrades(trades) {
   return trades
     .map((trade) => {
       const { symbol, side, qty, buyDate, sellDate, buyPrice } = tradeSchema.parse(trade);
@@ -101,11 +101,11 @@ it.each([
   ['in date order', (older, newer) => [older, newer]],
   ['overlapping', (older, newer) => [older, [...older, ...newer]]],
   ['newer first, and then again', (older, newer) => [newer, older, newer]],
-])('gives the trades of one file when it is split and imported %s', (_description, arrange) => {
+])('gives the trades of one file when it is split and imported %s', (_description, orderFiles) => {
   const property = fc.property(rowsArbitrary, dateArbitrary, (rows, date) => {
-    const trades = importFiles(arrange(...splitRows(rows, date)));
+    const trades = importFiles(orderFiles(...splitRows(rows, date)));
 
-    expect(describeTrades(trades)).toEqual(describeTrades(importFiles([rows])));
+    expect(serializeTrades(trades)).toEqual(serializeTrades(importFiles([rows])));
   });
 
   fc.assert(property, PARAMETERS);
@@ -116,7 +116,7 @@ it('restores a deleted trade and nothing else', () => {
     const trades = importFiles([rows]);
     const remainingTrades = trades.filter((_, index) => index !== seed % trades.length);
 
-    expect(describeTrades(importFiles([rows], remainingTrades))).toEqual(describeTrades(trades));
+    expect(serializeTrades(importFiles([rows], remainingTrades))).toEqual(serializeTrades(trades));
   });
 
   fc.assert(property, PARAMETERS);
@@ -137,7 +137,7 @@ it.each([0, 1])(
   },
 );
 
-it('loses and doubles no purchased share after sales by hand', () => {
+it('loses and doubles no purchased share after manual sales', () => {
   const property = fc.property(rowsArbitrary, dateArbitrary, (rows, sellDate) => {
     const context = buildTradeContext();
     const editedTrades = importFiles([splitRows(rows, sellDate)[0]]).flatMap((trade) => {

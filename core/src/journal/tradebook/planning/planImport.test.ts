@@ -64,7 +64,7 @@ describe('matching', () => {
   it.each([
     ['2026-12-31', 'SWING'],
     ['2027-01-01', 'POSITIONAL'],
-  ])('types a purchase of 1 December that is sold on %s as %s', (date, tradeType) => {
+  ])('classifies a purchase of 1 December that is sold on %s as %s', (date, tradeType) => {
     expect(importRows([buildBuy(1, 9, 1), buildSell(1, 9, 1, { date })])).toMatchObject([
       { tradeType },
     ]);

@@ -21,7 +21,7 @@ export interface ImportPlan {
   trades: Trade[];
   /** The change to the journal's all-time totals. */
   pnlChange: PnlChange;
-  /** Trades entered by hand that only gain references to their fills. */
+  /** Manually entered trades that only gain references to their fills. */
   linkedTradeCount: number;
   alreadyImportedFillCount: number;
   unmatchedSales: UnmatchedSale[];
@@ -41,7 +41,7 @@ function addResults(pnlChange: PnlChange, trades: readonly Trade[], sign: 1 | -1
   }
 }
 
-/** Works out, one symbol per step, what importing `tradebook` would change. Writes nothing. */
+/** Computes, one symbol per step, what importing `tradebook` would change. Writes nothing. */
 export function* planImport(
   tradebook: Tradebook,
   journalTrades: readonly Trade[],

@@ -13,7 +13,7 @@ const ALLOTMENT = buildOpenTrade({
 });
 const FROM_ALLOTMENT = { type: 'POSITION', tradeId: 'allotment' };
 
-function resolveWith(saleResolutions) {
+function buildResolutionOptions(saleResolutions) {
   return { choices: { saleResolutions } };
 }
 
@@ -61,7 +61,7 @@ it('offers a manually entered position of the same symbol', () => {
 });
 
 it('splits a partly sold allotment, whose open part keeps the ID', () => {
-  const options = resolveWith({ 'INFY 2026-12-01': FROM_ALLOTMENT });
+  const options = buildResolutionOptions({ 'INFY 2026-12-01': FROM_ALLOTMENT });
 
   expect(importRows([buildSell(10, 120, 1)], [ALLOTMENT], options)).toMatchObject([
     { id: 'allotment', qty: 20, sellDate: null },
@@ -70,7 +70,7 @@ it('splits a partly sold allotment, whose open part keeps the ID', () => {
 });
 
 it('leaves out the shares that exceed the allotment', () => {
-  const options = resolveWith({
+  const options = buildResolutionOptions({
     'INFY 2026-12-01': FROM_ALLOTMENT,
     'INFY 2026-12-02': FROM_ALLOTMENT,
   });
@@ -81,7 +81,7 @@ it('leaves out the shares that exceed the allotment', () => {
 });
 
 it('uses an allotment for one symbol only', () => {
-  const options = resolveWith({
+  const options = buildResolutionOptions({
     'INFY 2026-12-01': FROM_ALLOTMENT,
     'TCS 2026-12-01': FROM_ALLOTMENT,
   });
@@ -94,14 +94,18 @@ it('uses an allotment for one symbol only', () => {
 
 it('recognises a resolved sale in a later import', () => {
   const rows = [buildSell(10, 120, 1)];
-  const trades = importRows(rows, [ALLOTMENT], resolveWith({ 'INFY 2026-12-01': FROM_ALLOTMENT }));
+  const trades = importRows(
+    rows,
+    [ALLOTMENT],
+    buildResolutionOptions({ 'INFY 2026-12-01': FROM_ALLOTMENT }),
+  );
 
   expect(planRows(rows, trades)).toMatchObject({ unmatchedSales: [], alreadyImportedFillCount: 1 });
 });
 
 it('closes a sale against an entered buy price and date', () => {
   const purchase = { kind: 'STOCK', buyPrice: 80, buyDate: '2025-06-02' };
-  const options = resolveWith({ 'INFY 2026-12-01': { type: 'MANUAL', ...purchase } });
+  const options = buildResolutionOptions({ 'INFY 2026-12-01': { type: 'MANUAL', ...purchase } });
 
   expect(importRows([buildSell(10, 120, 1)], [], options)).toMatchObject([
     { ...purchase, qty: 10, sellPrice: 120, tradeType: 'POSITIONAL' },

@@ -15,7 +15,7 @@ export interface ResolvedMatch extends Match {
 }
 
 interface ResolvedSales {
-  /** The resolved sales, and the unsold remainder of each position that they drew on. */
+  /** The resolved sales, and the unsold remainder of each position that they reduce. */
   matches: ResolvedMatch[];
   unmatchedSales: UnmatchedSale[];
 }
