@@ -32,14 +32,17 @@ it.each([
   ]);
 });
 
-it.each([30, 40])(
+it.each([
+  [30, 150_000],
+  [40, 200_000],
+])(
   'distinguishes an entered sale of 40 from a later order of %i on its date',
-  (qty) => {
+  (qty, expectedGrossPaise) => {
     const rows = [PURCHASE, buildSell(40, 231, 3), buildSell(qty, 250, 3, { time: '15:00:00' })];
 
     const plan = planRows(rows, enterManualSale(40, '2026-12-03'));
 
-    expect(plan.trades[0]).toMatchObject({ qty, sellPrice: 250 });
+    expect(plan.pnlChange.grossPaise).toBe(expectedGrossPaise);
   },
 );
 
