@@ -1,6 +1,12 @@
 import { groupBy, sumBy } from '../../../collections';
 import { calculateValuePaise } from '../../../money';
-import { countDaysBetween, isDateInRange, type DateRange, type IsoDate } from '../../../time';
+import {
+  addDaysToDate,
+  countDaysBetween,
+  isDateInRange,
+  type DateRange,
+  type IsoDate,
+} from '../../../time';
 import { isClosedTrade, type ClosedTrade, type Trade } from '../../tradeSchema';
 import type { FillSide } from '../fill';
 import { createLeg, getValuePaise, listFillPortions, type FillPortion, type Leg } from './leg';
@@ -30,14 +36,9 @@ function hasManualSale(trade: Trade): trade is ClosedTrade {
   return isClosedImport(trade) && listReferences(trade, 'SELL').length === 0;
 }
 
-function countDaysFrom(date: IsoDate, leg: Leg): number {
-  return Math.abs(countDaysBetween(date, leg.date));
-}
-
 function sortByNearestDate(legs: readonly Leg[], date: IsoDate): Leg[] {
-  return [...legs].sort(
-    (first, second) => countDaysFrom(date, first) - countDaysFrom(date, second),
-  );
+  const getDistance = (leg: Leg): number => Math.abs(countDaysBetween(date, leg.date));
+  return [...legs].sort((first, second) => getDistance(first) - getDistance(second));
 }
 
 function splitIntoOrders({ date, portions }: Leg): Leg[] {
@@ -47,7 +48,9 @@ function splitIntoOrders({ date, portions }: Leg): Leg[] {
 
 /** Returns the days and the orders of `legs` near `date` that have `qty` shares, nearest first. */
 function listNearbyLegs(legs: readonly Leg[], date: IsoDate, qty: number): Leg[] {
-  const nearbyLegs = legs.filter((leg) => countDaysFrom(date, leg) <= MAX_DATE_ERROR_DAYS);
+  const startDate = addDaysToDate(date, -MAX_DATE_ERROR_DAYS);
+  const endDate = addDaysToDate(date, MAX_DATE_ERROR_DAYS);
+  const nearbyLegs = legs.filter((leg) => isDateInRange(leg.date, { startDate, endDate }));
   return sortByNearestDate(nearbyLegs, date)
     .flatMap((leg) => (leg.qty === qty ? leg : splitIntoOrders(leg)))
     .filter((leg) => leg.qty === qty);

@@ -1,7 +1,6 @@
 import type { Trade } from '../../tradeSchema';
 import { listFillPortions, splitPortion, type FillPortion } from './leg';
 import type { MatchResult } from './matchLegs';
-import { listReferences } from './tradeFills';
 
 export function isSameDayTrade(trade: Trade): boolean {
   return trade.sellDate === trade.buyDate;
@@ -12,13 +11,8 @@ function removeReferencedShares(
   trades: readonly Trade[],
 ): FillPortion[] {
   const qtyByKey = new Map<string, number>();
-  for (const trade of trades) {
-    for (const { key, qty } of [
-      ...listReferences(trade, 'BUY'),
-      ...listReferences(trade, 'SELL'),
-    ]) {
-      qtyByKey.set(key, (qtyByKey.get(key) ?? 0) + qty);
-    }
+  for (const { key, qty } of trades.flatMap((trade) => trade.fills)) {
+    qtyByKey.set(key, (qtyByKey.get(key) ?? 0) + qty);
   }
   return portions.flatMap((portion) => {
     const { fill, qty } = portion;

@@ -7,7 +7,7 @@ import type { FillReference, Trade } from '../../tradeSchema';
 import { inferDeliveryType } from '../matching/inferDeliveryType';
 import { getValuePaise, type Leg, type Portion } from '../matching/leg';
 import type { Match } from '../matching/matchLegs';
-import { countUnlinkedShares, listReferences } from '../matching/tradeFills';
+import { countUnlinkedShares } from '../matching/tradeFills';
 import type { ResolvedMatch } from './resolveSales';
 
 /** The values that every trade of one symbol's import shares. */
@@ -76,7 +76,7 @@ function buildPositionTrades(
   template: TradeTemplate,
 ): Trade[] {
   const isPricedByFills = countUnlinkedShares(position, 'BUY') === 0;
-  let unsold: Trade = { ...position, fills: listReferences(position, 'BUY') };
+  let unsold = position;
   return matches.map((match) => {
     if (match.sell === null && match.buy.qty === position.qty) return position;
     const isLast = match.buy.qty === unsold.qty;
