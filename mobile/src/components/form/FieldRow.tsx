@@ -1,7 +1,8 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/metrics';
+import { useFontScale } from '../../theme/useFontScale';
 import { Text } from '../Text';
 
 /** The width that a date needs at the default text scale. */
@@ -9,8 +10,7 @@ const MIN_FIELD_WIDTH = 132;
 
 /** Sets fields side by side, and stacks them when large text leaves too little room. */
 export function FieldRow({ hint, children }: PropsWithChildren<{ hint?: string }>): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const cellStyle = [styles.cell, { flexBasis: MIN_FIELD_WIDTH * fontScale }];
+  const cellStyle = [styles.cell, { flexBasis: MIN_FIELD_WIDTH * useFontScale() }];
   return (
     <View style={styles.container}>
       <View style={styles.row}>

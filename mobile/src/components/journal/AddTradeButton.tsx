@@ -13,6 +13,7 @@ import {
   TAB_BAR_HEIGHT,
 } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/themeHooks';
+import { useFontScale } from '../../theme/useFontScale';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { useBottomInset } from '../useBottomInset';
@@ -28,11 +29,12 @@ export const ADD_BUTTON_CLEARANCE = BUTTON_SIZE + 2 * SCREEN_PADDING;
 export function AddTradeButton({ date }: { date?: IsoDate }): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const fontScale = useFontScale();
   const bottom = useBottomInset() + SCREEN_PADDING;
   const hasBottomToast = useToastStore(({ toast }) => toast !== null && toast.isError !== true);
   // A toast keeps its position on a screen without the tab bar.
   const toastOffset = use(TabBarLayoutContext) === undefined ? TAB_BAR_HEIGHT : 0;
-  const translateY = hasBottomToast ? -(toastOffset + TOAST_CLEARANCE) : 0;
+  const translateY = hasBottomToast ? -(toastOffset + TOAST_CLEARANCE * fontScale) : 0;
   const motionStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(translateY, { duration: DURATION_MS.normal }) }],
   }));

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { ColorToken } from '../../theme/colors';
-import { StatRow } from '../Stat';
+import { SPACING } from '../../theme/metrics';
 import { Text } from '../Text';
 
 interface FigureRowProps {
@@ -13,11 +14,18 @@ interface FigureRowProps {
 /** A label with its figure at the other end of the line. */
 export function FigureRow({ label, value, color }: FigureRowProps): ReactNode {
   return (
-    <StatRow>
-      <Text color="textSecondary">{label}</Text>
+    <View style={styles.row}>
+      <Text color="textSecondary" style={styles.label}>
+        {label}
+      </Text>
       <Text variant="figure" color={color}>
         {value}
       </Text>
-    </StatRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  label: { flex: 1 },
+});

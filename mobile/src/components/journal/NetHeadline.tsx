@@ -16,7 +16,7 @@ export function NetHeadline({ label, netPaise }: { label: string; netPaise: numb
 
   return (
     <View accessible role="group" aria-label={`${label}, ${netText}`}>
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" isCompact>
         {label}
       </Text>
       <View style={styles.line}>

@@ -4,22 +4,27 @@ import { StyleSheet, View } from 'react-native';
 
 import { getSignColor } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { Icon } from '../Icon';
 import { Stat, StatRow } from '../Stat';
 import { Text } from '../Text';
 
 /** Gross, charges and net in one row, with placeholders while `result` is null. */
 export function ResultStats({ result }: { result: TradeResult | null }): ReactNode {
+  // The footer does not scroll, so large text leaves the gross to the charges sheet.
+  const hasLargeText = useHasLargeText();
   const figureColor = result === null ? 'textMuted' : 'textPrimary';
   return (
     <StatRow>
-      <Stat
-        label="Gross"
-        value={formatNullable(result?.grossPaise ?? null, formatPnl)}
-        color={figureColor}
-        style={styles.stat}
-      />
-      <View style={styles.charges}>
+      {!hasLargeText && (
+        <Stat
+          label="Gross"
+          value={formatNullable(result?.grossPaise ?? null, formatPnl)}
+          color={figureColor}
+          style={styles.stat}
+        />
+      )}
+      <View style={[styles.charges, !hasLargeText && styles.centered]}>
         <View style={styles.chargesLabel}>
           <Text variant="caption" color={result === null ? 'textMuted' : 'primary'}>
             Est. charges
@@ -43,6 +48,7 @@ export function ResultStats({ result }: { result: TradeResult | null }): ReactNo
 
 const styles = StyleSheet.create({
   stat: { flexGrow: 1 },
-  charges: { alignItems: 'center', gap: SPACING.xxs },
+  charges: { gap: SPACING.xxs },
+  centered: { alignItems: 'center' },
   chargesLabel: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
 });

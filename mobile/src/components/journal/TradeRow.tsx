@@ -12,11 +12,12 @@ import {
   type Trade,
 } from '@lotbook/core';
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '../../navigation/routes';
 import { getSignColor, type ColorToken } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -67,34 +68,29 @@ function getRowFigures(trade: Trade): RowFigures {
 export function TradeRow({ trade, detail, isReadOnly = false }: TradeRowProps): ReactNode {
   const navigation = useAppNavigation();
   const isNarrowScreen = useIsNarrowScreen();
+  const hasLargeText = useHasLargeText();
   const { amountText, amountColor, pricesText } = getRowFigures(trade);
   const description = `${getCategoryLabel(trade, isNarrowScreen)} · ${detail}`;
   const label = [trade.symbol, amountText, description, pricesText].join(', ');
 
-  function openEditor(): void {
-    // iOS refocuses a field on return, and its keyboard would cover the Undo toast.
-    Keyboard.dismiss();
-    navigation.navigate('TradeEditor', { tradeId: trade.id });
-  }
-
   const lines = (
     <>
-      <View style={styles.line}>
+      <View style={[styles.line, hasLargeText && styles.wrapping]}>
         <View style={styles.title}>
           <Text variant="bodyStrong" numberOfLines={2} style={styles.symbol}>
             {trade.symbol}
           </Text>
           {trade.note !== '' && <Icon name="document-text-outline" size={13} color="textMuted" />}
         </View>
-        <Text variant="figure" color={amountColor} isCompact>
+        <Text variant="figure" color={amountColor} style={styles.amount}>
           {amountText}
         </Text>
       </View>
-      <View style={[styles.line, styles.details]}>
+      <View style={[styles.line, styles.wrapping]}>
         <Text variant="caption" color="textMuted">
           {description}
         </Text>
-        <Text variant="caption" color="textMuted" style={styles.prices}>
+        <Text variant="caption" color="textMuted">
           {pricesText}
         </Text>
       </View>
@@ -105,7 +101,11 @@ export function TradeRow({ trade, detail, isReadOnly = false }: TradeRowProps): 
       {lines}
     </View>
   ) : (
-    <Touchable aria-label={label} onPress={openEditor} style={styles.row}>
+    <Touchable
+      aria-label={label}
+      onPress={() => navigation.navigate('TradeEditor', { tradeId: trade.id })}
+      style={styles.row}
+    >
       {lines}
     </Touchable>
   );
@@ -114,8 +114,8 @@ export function TradeRow({ trade, detail, isReadOnly = false }: TradeRowProps): 
 const styles = StyleSheet.create({
   row: { gap: SPACING.xxs, paddingVertical: SPACING.md },
   line: { flexDirection: 'row', justifyContent: 'space-between', columnGap: SPACING.sm },
-  details: { flexWrap: 'wrap' },
-  title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  wrapping: { flexWrap: 'wrap' },
+  title: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   symbol: { flexShrink: 1, minWidth: 0 },
-  prices: { marginLeft: 'auto' },
+  amount: { flexShrink: 0 },
 });

@@ -1,7 +1,7 @@
 import { formatNumber } from '@lotbook/core';
 import type { ReactNode } from 'react';
 
-import { Stat, StatRow } from '../../components/Stat';
+import { StatGroup } from '../../components/StatGroup';
 
 interface RecordCountsProps {
   tradeCount: number;
@@ -15,10 +15,12 @@ export function RecordCounts({
   watchItemCount,
 }: RecordCountsProps): ReactNode {
   return (
-    <StatRow>
-      <Stat label="Trades" value={formatNumber(tradeCount)} />
-      <Stat label="Day notes" value={formatNumber(dayNoteCount)} />
-      <Stat label="Starred IPOs" value={formatNumber(watchItemCount)} align="right" />
-    </StatRow>
+    <StatGroup
+      stats={[
+        { label: 'Trades', value: formatNumber(tradeCount) },
+        { label: 'Day notes', value: formatNumber(dayNoteCount) },
+        { label: 'Starred IPOs', value: formatNumber(watchItemCount), align: 'right' },
+      ]}
+    />
   );
 }

@@ -1,13 +1,14 @@
 import type { ChargeSettings, ChargeSettingsFormValues } from '@lotbook/core';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { TextInput } from '../../components/TextInput';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/themeHooks';
-import { MAX_FONT_SCALE } from '../../theme/typography';
+import { useFontScale } from '../../theme/useFontScale';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import type { SettingField } from './settingSections';
 
 /** Fits a rate with 6 decimals and its unit at the default text scale. */
@@ -24,8 +25,8 @@ export function SettingRow({ control, name, label, hint, unit }: SettingRowProps
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
-  const columnWidth =
-    COLUMN_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.normal);
+  const columnWidth = COLUMN_WIDTH * useFontScale();
+  const hasLargeText = useHasLargeText();
   const unitText = (
     <Text variant="figure" color="textMuted">
       {unit}
@@ -44,7 +45,7 @@ export function SettingRow({ control, name, label, hint, unit }: SettingRowProps
         <View
           style={[
             styles.input,
-            { width: columnWidth },
+            { width: hasLargeText ? '100%' : columnWidth },
             isFocused && styles.focused,
             error && styles.invalid,
           ]}

@@ -12,7 +12,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { NetHeadline } from '../../components/journal/NetHeadline';
-import { Stat, StatRow } from '../../components/Stat';
+import { StatGroup } from '../../components/StatGroup';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../theme/metrics';
 import { CumulativeChart } from './CumulativeChart';
@@ -57,15 +57,17 @@ export function SummaryCard({ summary, rangeName, onShowAllTime }: SummaryCardPr
         emptyState={<EmptyChart onShowAllTime={onShowAllTime} />}
       />
       <Card variant="inset">
-        <StatRow>
-          <Stat label="Gross" value={formatPnl(summary.grossPaise)} />
-          <Stat
-            label="Estimated charges"
-            value={formatRupeesAndPaise(summary.chargesPaise)}
-            align="right"
-            style={styles.charges}
-          />
-        </StatRow>
+        <StatGroup
+          stats={[
+            { label: 'Gross', value: formatPnl(summary.grossPaise) },
+            {
+              label: 'Est. charges',
+              value: formatRupeesAndPaise(summary.chargesPaise),
+              align: 'right',
+              style: styles.charges,
+            },
+          ]}
+        />
       </Card>
       <Text variant="caption" color="textMuted">
         Net P&L is before income tax.

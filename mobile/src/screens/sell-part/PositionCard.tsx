@@ -2,7 +2,7 @@ import { formatNumber, formatPrice, formatShortDate, type Trade } from '@lotbook
 import type { ReactNode } from 'react';
 
 import { Card } from '../../components/Card';
-import { Stat, StatRow } from '../../components/Stat';
+import { StatGroup } from '../../components/StatGroup';
 import { Text } from '../../components/Text';
 import { useToday } from '../../stores/storeHooks';
 
@@ -11,11 +11,13 @@ export function PositionCard({ position }: { position: Trade }): ReactNode {
   return (
     <Card>
       <Text variant="heading">{position.symbol}</Text>
-      <StatRow>
-        <Stat label="Shares held" value={formatNumber(position.qty)} />
-        <Stat label="Buy price" value={formatPrice(position.buyPrice, { minDecimals: 2 })} />
-        <Stat label="Buy date" value={formatShortDate(position.buyDate, today)} align="right" />
-      </StatRow>
+      <StatGroup
+        stats={[
+          { label: 'Shares held', value: formatNumber(position.qty) },
+          { label: 'Buy price', value: formatPrice(position.buyPrice, { minDecimals: 2 }) },
+          { label: 'Buy date', value: formatShortDate(position.buyDate, today), align: 'right' },
+        ]}
+      />
     </Card>
   );
 }

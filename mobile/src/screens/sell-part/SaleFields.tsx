@@ -17,6 +17,7 @@ import { useFormValues } from '../../components/form/useFormValues';
 import { useSuggestedValue } from '../../components/form/useSuggestedValue';
 import { FormTextField } from '../../components/FormTextField';
 import { useBrokerFees } from '../../components/journal/useBrokerFees';
+import { Text } from '../../components/Text';
 import { useToday } from '../../stores/storeHooks';
 import { SPACING } from '../../theme/metrics';
 
@@ -41,6 +42,17 @@ export function SaleFields({ form, position }: SaleFieldsProps): ReactNode {
   }));
   return (
     <View style={styles.fields}>
+      <View>
+        <Text variant="caption" color="textMuted">
+          Portion to sell
+        </Text>
+        <ChipGroup
+          label="Portion to sell"
+          options={portionOptions}
+          value={values.qty}
+          onChange={(qty) => setValue('qty', qty, { shouldDirty: true })}
+        />
+      </View>
       <FieldRow>
         <FormTextField
           control={control}
@@ -53,12 +65,6 @@ export function SaleFields({ form, position }: SaleFieldsProps): ReactNode {
         />
         <FormRupeeField control={control} name="sellPrice" label="Sell price" />
       </FieldRow>
-      <ChipGroup
-        label="Portion to sell"
-        options={portionOptions}
-        value={values.qty}
-        onChange={(qty) => setValue('qty', qty, { shouldDirty: true })}
-      />
       <FieldRow>
         <FormDateField
           control={control}
@@ -81,5 +87,5 @@ export function SaleFields({ form, position }: SaleFieldsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: SPACING.sm },
+  fields: { gap: SPACING.md },
 });

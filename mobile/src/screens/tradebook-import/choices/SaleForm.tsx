@@ -16,7 +16,7 @@ import { Card } from '../../../components/Card';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
-import { Stat, StatRow } from '../../../components/Stat';
+import { StatGroup } from '../../../components/StatGroup';
 import { Text } from '../../../components/Text';
 import { ChoiceFormFrame, type ChoiceFormProps } from './ChoiceFormFrame';
 import { PurchaseFields } from './PurchaseFields';
@@ -70,11 +70,16 @@ export function SaleForm({ sale, choices, onSubmit, onClose }: SaleFormProps): R
         <Text role="heading" variant="heading">
           {sale.symbol}
         </Text>
-        <StatRow>
-          <Stat label="Shares" value={formatNumber(sale.qty)} />
-          <Stat label="Sell price" value={formatPrice(sale.sellPrice, { maxDecimals: 2 })} />
-          <Stat label="Sold on" value={formatDate(sale.sellDate, 'dayMonthYear')} align="right" />
-        </StatRow>
+        <StatGroup
+          stats={[
+            { label: 'Shares', value: formatNumber(sale.qty) },
+            {
+              label: 'Sell price',
+              value: formatPrice(sale.sellPrice, { minDecimals: 2, maxDecimals: 2 }),
+            },
+            { label: 'Sold on', value: formatDate(sale.sellDate, 'dayMonthYear'), align: 'right' },
+          ]}
+        />
       </Card>
       <Section title="What did these shares cost?">
         {sale.candidatePositions.length > 0 && (
