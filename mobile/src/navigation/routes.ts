@@ -19,7 +19,8 @@ export type TabParamList = {
   IPOs: undefined;
   Calendar: undefined;
   Watchlist: undefined;
-  Journal: undefined;
+  /** Each new `importedAtMs` resets the journal to all time, so that the imported trades show. */
+  Journal: { importedAtMs: number } | undefined;
   More: undefined;
 };
 

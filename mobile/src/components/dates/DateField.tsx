@@ -1,11 +1,10 @@
 import { formatDate, type IsoDate } from '@lotbook/core';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useToday } from '../../stores/storeHooks';
-import { SPACING } from '../../theme/metrics';
 import { Button } from '../Button';
 import type { FieldFrameProps } from '../FieldFrame';
+import { ButtonRow } from '../form/ButtonRow';
 import { CalendarField } from './CalendarField';
 import { CalendarSheet } from './CalendarSheet';
 import { isWithinBounds, type DateBounds } from './dateBounds';
@@ -50,29 +49,18 @@ export function DateField({
         bounds={bounds}
         onSelectDate={selectDate}
       >
-        <View style={styles.actions}>
+        <ButtonRow>
           {isClearable && value !== null && (
-            <Button
-              label="Clear date"
-              variant="secondary"
-              onPress={() => selectDate(null)}
-              style={styles.action}
-            />
+            <Button label="Clear date" variant="secondary" onPress={() => selectDate(null)} />
           )}
           <Button
             label="Today"
             variant="secondary"
             isDisabled={!isWithinBounds(today, bounds)}
             onPress={() => selectDate(today)}
-            style={styles.action}
           />
-        </View>
+        </ButtonRow>
       </CalendarSheet>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACING.sm },
-  action: { flex: 1 },
-});

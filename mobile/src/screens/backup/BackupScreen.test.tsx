@@ -109,6 +109,14 @@ it.each([
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
+it('says when a backup has nothing to add', async () => {
+  const text = serializeBackup(buildBackup({ trades: [], dayNotes: [], watchlist: [] }));
+
+  await chooseFileOnNewPhone(buildPickedFile('backup.json', text));
+
+  expect(screen.getByText(/nothing new/)).toBeOnTheScreen();
+});
+
 it('keeps the review open when the write fails', async () => {
   const services = await chooseFileOnNewPhone(buildPickedFile('backup.json', darkThemeBackupText));
   services.storage.remainingWriteCount = 0;

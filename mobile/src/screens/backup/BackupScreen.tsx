@@ -91,7 +91,7 @@ function BackupActions(): ReactNode {
         />
       </ActionCard>
       <Text variant="caption" color="textMuted" align="center">
-        Anyone who has the file can read it, so keep it somewhere private.
+        Anyone with the file can read it. Keep it private.
       </Text>
     </ScrollContent>
   );

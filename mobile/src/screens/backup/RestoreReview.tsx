@@ -10,11 +10,12 @@ import { useState, type ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ButtonRow } from '../../components/form/ButtonRow';
+import { StepHeadline } from '../../components/journal/StepHeadline';
 import { RowGroup } from '../../components/RowGroup';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
-import { Text } from '../../components/Text';
 import { RecordCounts } from './RecordCounts';
 import type { RestorePreview } from './useBackupFlow';
 
@@ -46,27 +47,34 @@ export function RestoreReview({
 }: RestoreReviewProps): ReactNode {
   const [shouldReplaceSettings, setShouldReplaceSettings] = useState(false);
   const exportDate = getIndiaDate(Date.parse(backup.exportedAt));
+  const hasChanges = plan.trades.length + plan.dayNotes.length + plan.watchlist.length > 0;
   const footer = (
-    <>
+    <ButtonRow>
+      <Button label="Cancel" variant="secondary" isDisabled={isRestoring} onPress={onCancel} />
       <Button
         label="Restore"
         isBusy={isRestoring}
         onPress={() => onConfirm(backup, shouldReplaceSettings)}
       />
-      <Button label="Cancel" variant="plain" isDisabled={isRestoring} onPress={onCancel} />
-    </>
+    </ButtonRow>
   );
 
   return (
     <ScrollContent footer={footer}>
-      <Section title={`In the backup of ${formatDate(exportDate, 'dayMonthYear')}`}>
+      <StepHeadline
+        icon="archive-outline"
+        title={`Backup of ${formatDate(exportDate, 'dayMonthYear')}`}
+        description={
+          hasChanges
+            ? 'Where this phone has the same record, the newer version is kept. Nothing is deleted.'
+            : 'It has nothing new for your journal or watchlist.'
+        }
+      />
+      <Section title="In this file">
         <RecordsCard records={backup} />
       </Section>
       <Section title="To be added or updated">
         <RecordsCard records={plan} />
-        <Text variant="caption" color="textMuted">
-          Where this phone has the same record, the newer version is kept. Nothing is deleted.
-        </Text>
         {plan.duplicateTradeCount > 0 && (
           <Banner
             icon="copy-outline"

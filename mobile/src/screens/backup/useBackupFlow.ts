@@ -70,7 +70,7 @@ export function useBackupFlow(): BackupFlow {
     const backup = await collectBackup(stores, nowMs);
     if (backup === null) throw new BackupError(UNREADABLE_DATA_MESSAGE);
     const text = serializeBackup(backup);
-    // A file that restore would refuse must never be handed out as a backup.
+    // `readBackupFile` rejects a larger file, so it could never be restored.
     if (new TextEncoder().encode(text).length > MAX_BACKUP_BYTES)
       throw new BackupError(OVERSIZED_BACKUP_MESSAGE);
     const name = `lotbook-backup-${getIndiaDate(nowMs)}.json`;

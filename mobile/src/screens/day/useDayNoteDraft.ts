@@ -8,7 +8,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useJournalStore } from '../../stores/storeHooks';
 
 const AUTOSAVE_DELAY_MS = 500;
-const DISCARD_CONFIRMATION: ConfirmationRequest = {
+const DISCARD_REQUEST: ConfirmationRequest = {
   title: 'Your note is not saved',
   message: 'If you leave now, what you just typed will be lost.',
   confirmLabel: 'Discard',
@@ -53,8 +53,7 @@ export function useDayNoteDraft(date: IsoDate): DayNoteDraft {
   }, [isDirty, saveDraft, appLifecycle]);
 
   async function saveAndLeave(action: NavigationAction): Promise<void> {
-    const shouldLeave =
-      (await saveDraft()) || (await dialogs.requestConfirmation(DISCARD_CONFIRMATION));
+    const shouldLeave = (await saveDraft()) || (await dialogs.requestConfirmation(DISCARD_REQUEST));
     if (shouldLeave) navigation.dispatch(action);
   }
   usePreventRemove(isDirty, ({ data }) => void saveAndLeave(data.action));

@@ -1,4 +1,4 @@
-import { EMPTY_TRADE_FILTER } from '@lotbook/core';
+import { EMPTY_TRADE_FILTER, type RangeSelection } from '@lotbook/core';
 import { useState, type ReactNode } from 'react';
 
 import { AddTradeButton } from '../../components/journal/AddTradeButton';
@@ -11,9 +11,13 @@ import { useJournalEntries, type JournalTab } from './useJournalEntries';
 import { useJournalRange } from './useJournalRange';
 
 /** The journal once it holds a trade. */
-export function TradeJournal(): ReactNode {
+export function TradeJournal({
+  initialSelection,
+}: {
+  initialSelection: RangeSelection;
+}): ReactNode {
   const { selection, range, rangeName, month, selectRange, selectMonth, showAllTime } =
-    useJournalRange();
+    useJournalRange(initialSelection);
   const hasClosedTrades = useJournalStore((state) => state.dayIndex.days.length > 0);
   const [selectedTab, setSelectedTab] = useState<JournalTab | null>(null);
   const [filter, setFilter] = useState(EMPTY_TRADE_FILTER);

@@ -24,10 +24,10 @@ export interface JournalRange {
 }
 
 /** A new range moves the grid to its latest month. With Month selected, the range follows the grid. */
-export function useJournalRange(): JournalRange {
+export function useJournalRange(initialSelection: RangeSelection): JournalRange {
   const today = useToday();
   const dayIndex = useJournalStore((state) => state.dayIndex);
-  const [selection, setSelection] = useState<RangeSelection>('MONTH');
+  const [selection, setSelection] = useState(initialSelection);
   const [browsedMonth, setBrowsedMonth] = useState<IsoDate | null>(null);
   const range = useMemo(
     () =>

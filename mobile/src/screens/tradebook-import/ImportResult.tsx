@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { IconTile } from '../../components/IconTile';
+import { ButtonRow } from '../../components/form/ButtonRow';
+import { StepHeadline } from '../../components/journal/StepHeadline';
 import { LinkRow } from '../../components/LinkRow';
 import { RowGroup } from '../../components/RowGroup';
 import { ScrollContent } from '../../components/ScrollContent';
-import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/routes';
+import { useServices } from '../../services/ServicesContext';
 import { useJournalStore, useToastStore } from '../../stores/storeHooks';
 import { SPACING } from '../../theme/metrics';
 import { describeLeftOut } from './describeLeftOut';
@@ -29,6 +30,7 @@ export function ImportResult({
   onRestart,
 }: ImportResultProps): ReactNode {
   const navigation = useAppNavigation();
+  const { clock } = useServices();
   const applyTradeBatch = useJournalStore((state) => state.applyTradeBatch);
   const showToast = useToastStore((state) => state.showToast);
   const [isUndoing, setIsUndoing] = useState(false);
@@ -43,37 +45,34 @@ export function ImportResult({
     onUndone();
   }
 
+  function openJournal(): void {
+    navigation.popTo('Tabs', { screen: 'Journal', params: { importedAtMs: clock.getNowMs() } });
+  }
+
   return (
     <ScrollContent
       footer={
-        <View style={styles.actions}>
+        <ButtonRow>
           <Button
             label="Undo import"
             variant="secondary"
             isBusy={isUndoing}
             onPress={() => void undoImport()}
-            style={styles.action}
           />
-          <Button
-            label="Done"
-            isDisabled={isUndoing}
-            onPress={() => navigation.goBack()}
-            style={styles.action}
-          />
-        </View>
+          <Button label="Done" isDisabled={isUndoing} onPress={openJournal} />
+        </ButtonRow>
       }
     >
-      <View style={styles.headline}>
-        <IconTile icon="checkmark" tone="positive" size="large" />
-        <Text role="heading" aria-live="polite" variant="title" align="center" style={styles.title}>
-          {plan.trades.length > 0
+      <StepHeadline
+        icon="checkmark"
+        tone="positive"
+        title={
+          plan.trades.length > 0
             ? `${formatCount(plan.trades.length, 'trade')} imported`
-            : `${formatCount(plan.linkedTradeCount, 'trade')} linked`}
-        </Text>
-        <Text color="textSecondary" align="center">
-          To see earlier months in the Journal, choose Custom.
-        </Text>
-      </View>
+            : `${formatCount(plan.linkedTradeCount, 'trade')} linked`
+        }
+        description="You can undo this until you leave this screen."
+      />
       <View style={styles.cards}>
         <PnlCard tradebook={tradebook} plan={plan} />
         {leftOutText !== null && (
@@ -92,9 +91,5 @@ export function ImportResult({
 }
 
 const styles = StyleSheet.create({
-  headline: { alignItems: 'center', gap: SPACING.sm },
-  title: { marginTop: SPACING.sm },
   cards: { gap: SPACING.md },
-  actions: { flexDirection: 'row', gap: SPACING.sm },
-  action: { flex: 1, paddingHorizontal: SPACING.sm },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
+import { StepHeadline } from '../../components/journal/StepHeadline';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../theme/metrics';
@@ -38,16 +38,11 @@ export function ImportStart({ isPicking, onChooseFile }: ImportStartProps): Reac
         />
       }
     >
-      <View style={styles.introduction}>
-        <IconTile icon="download-outline" size="large" />
-        <Text role="heading" variant="title" align="center" style={styles.title}>
-          A year of trades in one step
-        </Text>
-        <Text color="textSecondary" align="center">
-          Lotbook pairs the buys and sells in your broker’s file, skips what you already have, and
-          shows you the result before saving.
-        </Text>
-      </View>
+      <StepHeadline
+        icon="download-outline"
+        title="A year of trades in one step"
+        description="Lotbook pairs the buys and sells in your broker’s file, skips what you already have, and shows you the result before saving."
+      />
       <BrokerGuide />
       <View style={styles.notes}>
         {NOTES.map(({ icon, text }) => (
@@ -64,8 +59,6 @@ export function ImportStart({ isPicking, onChooseFile }: ImportStartProps): Reac
 }
 
 const styles = StyleSheet.create({
-  introduction: { alignItems: 'center', gap: SPACING.sm },
-  title: { marginTop: SPACING.sm },
   notes: { gap: SPACING.md },
   note: { flexDirection: 'row', gap: SPACING.sm },
   noteText: { flex: 1 },

@@ -121,6 +121,15 @@ describe('confirming', () => {
     expect(storedText).not.toMatch(/Account Holder|0123456789|1100000077|Stocks_Order/);
   });
 
+  it('opens the journal on all time after Done', async () => {
+    await previewRows(ROUND_TRIP);
+    await pressByRole('button', 'Import 1 trade');
+
+    await pressByRole('button', 'Done');
+
+    expect(screen.getByLabelText('Net P&L · All time, +₹92.99')).toBeOnTheScreen();
+  });
+
   it('keeps the preview when the write fails', async () => {
     const services = await previewRows(ROUND_TRIP);
     services.storage.remainingWriteCount = 0;

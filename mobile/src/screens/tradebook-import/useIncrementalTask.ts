@@ -1,7 +1,7 @@
 import type { IncrementalTask } from '@lotbook/core';
 import { useEffect, useState } from 'react';
 
-/** Work pauses after this long, so that touches and rendering get their turn. */
+/** The task yields to the event loop after this long, so that touches and rendering proceed. */
 const TIME_SLICE_MS = 24;
 
 type TaskFactory<Result> = () => IncrementalTask<Result>;
@@ -25,7 +25,7 @@ export function useIncrementalTask<Result>(createTask: TaskFactory<Result>): Tas
 
   useEffect(() => {
     const task = createTask();
-    let timer = setTimeout(runSlice, 0);
+    let timeoutId = setTimeout(runSlice, 0);
 
     function runSlice(): void {
       const deadlineMs = performance.now() + TIME_SLICE_MS;
@@ -35,11 +35,11 @@ export function useIncrementalTask<Result>(createTask: TaskFactory<Result>): Tas
         setCompletion({ createTask, result: step.value });
       } else {
         setProgress(step.value);
-        timer = setTimeout(runSlice, 0);
+        timeoutId = setTimeout(runSlice, 0);
       }
     }
 
-    return () => clearTimeout(timer);
+    return () => clearTimeout(timeoutId);
   }, [createTask]);
 
   return {

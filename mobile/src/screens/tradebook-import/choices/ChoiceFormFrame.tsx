@@ -4,10 +4,10 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/form/ButtonRow';
 import { ScrollContent } from '../../../components/ScrollContent';
 import type { ConfirmationRequest } from '../../../services/Services';
 import { useServices } from '../../../services/ServicesContext';
-import { SPACING } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/themeHooks';
 
 const DISCARD_REQUEST: ConfirmationRequest = {
@@ -52,15 +52,10 @@ export function ChoiceFormFrame({
     <View style={styles.overlay}>
       <ScrollContent
         footer={
-          <View style={styles.actions}>
-            <Button
-              label="Leave out"
-              variant="secondary"
-              onPress={onLeaveOut}
-              style={styles.action}
-            />
-            <Button label="Include" onPress={onInclude} style={styles.action} />
-          </View>
+          <ButtonRow>
+            <Button label="Leave out" variant="secondary" onPress={onLeaveOut} />
+            <Button label="Include" onPress={onInclude} />
+          </ButtonRow>
         }
       >
         {children}
@@ -71,6 +66,4 @@ export function ChoiceFormFrame({
 
 const useStyles = createStylesHook((colors) => ({
   overlay: { position: 'absolute', inset: 0, backgroundColor: colors.background },
-  actions: { flexDirection: 'row', gap: SPACING.sm },
-  action: { flex: 1, paddingHorizontal: SPACING.sm },
 }));
