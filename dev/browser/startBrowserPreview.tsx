@@ -20,8 +20,9 @@ import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 function createPreviewClock(startTimestamp: string): Clock {
   // A query string decodes the "+" of an unescaped UTC offset as a space.
   const offsetMs = Date.parse(startTimestamp.replace(' ', '+')) - Date.now();
-  if (Number.isNaN(offsetMs))
+  if (Number.isNaN(offsetMs)) {
     throw new RangeError(`now must be an ISO instant, received ${startTimestamp}`);
+  }
   return createClock(() => Date.now() + offsetMs);
 }
 

@@ -1,4 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
+import { failStorageWrites } from '../support/failStorageWrites';
 import { expect, test } from '../support/fixtures';
 
 test('IPO list groups', async ({ page, launchApp }) => {
@@ -36,6 +37,14 @@ test('IPO list never connected', async ({ page, feed, launchApp }) => {
   await launchApp();
   await expect(page.getByText('Connect once to load IPOs')).toBeVisible();
   await captureScreen(page, 'ipo-list-never-connected');
+});
+
+test('IPO list after a failed write', async ({ page, launchApp }) => {
+  await launchApp();
+  await expect(page.getByText('Kaveri Grid Systems')).toBeVisible();
+  await failStorageWrites(page);
+  await page.getByRole('button', { name: 'Star Kaveri Grid Systems' }).click();
+  await captureScreen(page, 'ipo-list-write-failed');
 });
 
 test.describe('with GMP withheld', () => {

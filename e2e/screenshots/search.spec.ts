@@ -1,5 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 
 test('Search', async ({ page, launchApp }) => {
   await launchApp();
@@ -17,4 +17,23 @@ test('Search', async ({ page, launchApp }) => {
   await field.press('Enter');
   await field.clear();
   await captureScreen(page, 'search-recent');
+
+  await page.getByRole('button', { name: 'Clear recent searches' }).click();
+  await captureScreen(page, 'search-cleared');
+});
+
+test('Search by symbol, offline', async ({ page, context, launchApp }) => {
+  await launchApp();
+  await page.getByRole('button', { name: 'Search' }).click();
+  await page.getByRole('searchbox').fill('dbp');
+  await expect(page.getByText('1 result')).toBeVisible();
+  await context.setOffline(true);
+  await captureScreen(page, 'search-symbol-offline');
+});
+
+test('Search never connected', async ({ page, feed, launchApp }) => {
+  await feed.stopServer();
+  await launchApp();
+  await page.getByRole('button', { name: 'Search' }).click();
+  await captureScreen(page, 'search-never-connected');
 });

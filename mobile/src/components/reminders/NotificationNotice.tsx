@@ -19,7 +19,7 @@ const NOTICES = {
   alertsOff: { message: 'Watchlist alerts are off', label: 'Turn on', role: 'button' },
 } as const;
 
-/** Says why notifications cannot arrive, with the one action that removes `blocker`. */
+/** Displays `blocker` and the action that removes it. */
 export function NotificationNotice({ blocker }: { blocker: NotificationBlocker }): ReactNode {
   const styles = useStyles();
   const { ensurePermission, openSettings } = usePermissionStore((state) => state);

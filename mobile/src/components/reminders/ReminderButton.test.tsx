@@ -17,7 +17,7 @@ it('stars an unstarred issue when a reminder is enabled', async () => {
   expect(screen.getByRole('button', { name: 'Unstar Kaveri Grid Systems' })).toBeOnTheScreen();
 });
 
-it('gives the number of reminders in its label', async () => {
+it('includes the reminder count in its label', async () => {
   await enableReminderFromDetail();
 
   expect(screen.getByLabelText('Reminders for Kaveri Grid Systems, 1 set')).toBeOnTheScreen();

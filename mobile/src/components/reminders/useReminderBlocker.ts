@@ -2,7 +2,7 @@ import { usePermissionStore, usePrefsStore } from '../../stores/storeHooks';
 
 export type NotificationBlocker = 'permissionDenied' | 'permissionRequestable' | 'alertsOff';
 
-/** Returns what keeps an enabled reminder from being delivered, or null if nothing does. */
+/** Returns the condition that prevents delivery of enabled reminders, or null. */
 export function useReminderBlocker(): NotificationBlocker | null {
   const permissionStatus = usePermissionStore((state) => state.status);
   const hasWatchlistAlerts = usePrefsStore((state) => state.value.alertWatchlist);

@@ -1,7 +1,8 @@
 import { buildIpo } from '@lotbook/core/test/buildIpo';
 import { screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
-import { pressByRole, renderApp, setIndiaTime } from '../../../test/appDriver';
+import { pressByRole, renderApp, runAction, setIndiaTime } from '../../../test/appDriver';
 import { createTestServices } from '../../../test/createTestServices';
 
 async function openCalendar(options) {
@@ -42,6 +43,16 @@ it('shows the empty state for a week without events', async () => {
   await pressByRole('button', 'Previous week');
 
   expect(screen.getByText('No IPO events this week')).toBeOnTheScreen();
+});
+
+it('refreshes an empty week on pull', async () => {
+  const services = await openCalendar({ ipos: [] });
+  services.network.setFeed({ ipos: [buildIpo()] });
+  const [, calendarRefreshControl] = screen.UNSAFE_getAllByType(RefreshControl);
+
+  await runAction(calendarRefreshControl.props.onRefresh);
+
+  expect(screen.getByRole('button', { name: /Kaveri Grid Systems, Opens/ })).toBeOnTheScreen();
 });
 
 it('returns to the current week', async () => {

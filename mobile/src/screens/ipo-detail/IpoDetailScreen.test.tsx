@@ -124,7 +124,7 @@ describe('a starred issue that leaves the feed', () => {
     await pullToRefresh();
   }
 
-  it('keeps its name and says that it is gone', async () => {
+  it('shows the stored name and the removed state', async () => {
     await renderRemovedIpo();
 
     expect(screen.getByText('Kaveri Grid Systems')).toBeOnTheScreen();

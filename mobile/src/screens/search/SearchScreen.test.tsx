@@ -60,7 +60,7 @@ it('opens Detail from a result', async () => {
   expect(screen.getByRole('button', { name: 'Star Konkan Logistics' })).toBeOnTheScreen();
 });
 
-it('says when nothing matches', async () => {
+it('shows the empty state when no issue matches', async () => {
   await openSearch();
 
   await runSearch('(zzz');

@@ -12,6 +12,7 @@ import { Text } from '../../../components/Text';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/themeHooks';
 import { useFontScale } from '../../../theme/useFontScale';
+import { useHasLargeText } from '../../../theme/useHasLargeText';
 import { getFigureWidth } from '../getFigureWidth';
 
 const FULL_SUBSCRIPTION = 1;
@@ -27,6 +28,7 @@ interface CategoryBarsProps {
 export function CategoryBars({ ipo, subscriptions }: CategoryBarsProps): ReactNode {
   const styles = useStyles();
   const fontScale = useFontScale();
+  const hasLargeText = useHasLargeText();
   const multiples = subscriptions.map(({ multiple }) => multiple);
   const getPercent = createScale(
     [0, Math.max(FULL_SUBSCRIPTION, ...multiples)],
@@ -39,6 +41,20 @@ export function CategoryBars({ ipo, subscriptions }: CategoryBarsProps): ReactNo
       {subscriptions.map(({ category, multiple }) => {
         const isPartOfNii =
           ipo.subscription.nii !== null && (category === 'sNii' || category === 'bNii');
+        const track = (
+          <View style={[styles.track, hasLargeText ? styles.wrappedTrack : styles.inlineTrack]}>
+            <View
+              style={[
+                styles.bar,
+                isPartOfNii && styles.faded,
+                { width: `${getPercent(multiple)}%` },
+              ]}
+            />
+            <View
+              style={[styles.tick, styles.trackTick, { left: `${getPercent(FULL_SUBSCRIPTION)}%` }]}
+            />
+          </View>
+        );
         return (
           <View key={category} accessible style={styles.row}>
             <Text
@@ -48,22 +64,7 @@ export function CategoryBars({ ipo, subscriptions }: CategoryBarsProps): ReactNo
             >
               {getCategoryLabel(ipo, category)}
             </Text>
-            <View style={styles.track}>
-              <View
-                style={[
-                  styles.bar,
-                  isPartOfNii && styles.faded,
-                  { width: `${getPercent(multiple)}%` },
-                ]}
-              />
-              <View
-                style={[
-                  styles.tick,
-                  styles.trackTick,
-                  { left: `${getPercent(FULL_SUBSCRIPTION)}%` },
-                ]}
-              />
-            </View>
+            {!hasLargeText && track}
             <Text
               variant={isPartOfNii ? 'figureLabel' : 'figure'}
               color={isPartOfNii ? 'textSecondary' : 'textPrimary'}
@@ -72,6 +73,7 @@ export function CategoryBars({ ipo, subscriptions }: CategoryBarsProps): ReactNo
             >
               {formatMultiple(multiple)}
             </Text>
+            {hasLargeText && track}
           </View>
         );
       })}
@@ -87,15 +89,22 @@ export function CategoryBars({ ipo, subscriptions }: CategoryBarsProps): ReactNo
 
 const useStyles = createStylesHook((colors) => ({
   rows: { gap: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
   indented: { paddingLeft: SPACING.md },
   track: {
-    flex: 1,
     height: 6,
     justifyContent: 'center',
     backgroundColor: colors.surfaceRaised,
     borderRadius: RADIUS.pill,
   },
+  inlineTrack: { flex: 1 },
+  wrappedTrack: { width: '100%', marginVertical: SPACING.xxs },
   bar: { height: '100%', backgroundColor: colors.primary, borderRadius: RADIUS.pill },
   faded: { opacity: 0.5 },
   tick: { width: 2, height: 10, backgroundColor: colors.textPrimary, borderRadius: 1 },

@@ -22,7 +22,7 @@ it.each(['12.40×', '2,209.80×', 'As of 11:05 AM', 'Allotment chance so far', '
   },
 );
 
-it('drops "so far" when bidding closes, without a refresh', async () => {
+it('omits "so far" when bidding closes, without a refresh', async () => {
   const services = await renderIpoDetail(subscribedIpo);
 
   await setIndiaTime(services, '2027-01-13 17:00');
@@ -44,7 +44,7 @@ it('shows the categories of an issue that has no overall multiple', async () => 
   expect(screen.getByText('11.30×')).toBeOnTheScreen();
 });
 
-it('does not await figures after the close', async () => {
+it('reports missing figures as unavailable after the close', async () => {
   await renderIpoDetail(buildIpo(), { indiaTime: '2027-01-20 12:00' });
 
   expect(screen.getByText('No subscription figures')).toBeOnTheScreen();

@@ -94,7 +94,7 @@ it.each([500, null])('shows one price and no band toggle when priceLow is %s', a
   expect(screen.queryByRole('radio')).toBeNull();
 });
 
-it('says what is awaited when the issue has a band but no lot size', async () => {
+it('shows the empty card when the issue has a band but no lot size', async () => {
   await renderIpoDetail(buildIpo({ lotSize: null }));
 
   expect(screen.getByText('Price band or lot size TBA')).toBeOnTheScreen();
