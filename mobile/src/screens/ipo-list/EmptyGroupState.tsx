@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { useAppNavigation } from '../../navigation/routes';
 
 const HINTS: Record<IpoGroup, string> = {
-  ONGOING: 'Issues appear here while they are open for bids.',
+  ONGOING: 'Issues appear here while bidding is open.',
   UPCOMING: 'Issues appear here as soon as they are announced.',
   ALLOTTED: 'Issues appear here from allotment until they list.',
   CLOSED: 'Issues appear here once bidding has ended.',
