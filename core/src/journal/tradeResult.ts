@@ -52,6 +52,12 @@ function estimateCharges(
   return { brokerage, stt, exchange, sebi, stamp, gst };
 }
 
+function sumCharges(breakdown: ChargeBreakdown): number {
+  if ('taxOverride' in breakdown) return breakdown.brokerage + breakdown.taxOverride;
+  const { brokerage, stt, exchange, sebi, stamp, gst } = breakdown;
+  return brokerage + stt + exchange + sebi + stamp + gst;
+}
+
 /** Returns the P&L of `trade` at its own `chargeSettings`, or null if it is open. */
 export function calculateTradeResult(trade: Pick<ClosedTrade, ResultField>): TradeResult;
 export function calculateTradeResult(trade: Pick<Trade, ResultField>): TradeResult | null;
@@ -68,6 +74,6 @@ export function calculateTradeResult(trade: Pick<Trade, ResultField>): TradeResu
           taxOverride: convertRupeesToPaise(trade.taxOverride),
         };
   const grossPaise = sellPaise - buyPaise;
-  const chargesPaise = Object.values(breakdownPaise).reduce((sum, paise) => sum + paise, 0);
+  const chargesPaise = sumCharges(breakdownPaise);
   return { grossPaise, chargesPaise, netPaise: grossPaise - chargesPaise, breakdownPaise };
 }

@@ -46,3 +46,20 @@ it('recovers the exact value from the average price of up to 1 crore shares', ()
 
   fc.assert(property, { seed: 1, numRuns: 1000 });
 });
+
+it('scaleInteger agrees with integer arithmetic on both sides of the safe range', () => {
+  const operands = [
+    fc.integer({ min: 0, max: 1e9 }),
+    fc.integer({ min: 0, max: 1e7 }),
+    fc.integer({ min: 2, max: 1e9 }),
+  ];
+  const property = fc.property(...operands, (value, numerator, denominator) => {
+    const product = BigInt(value) * BigInt(numerator);
+    const isRoundedUp = 2n * (product % BigInt(denominator)) >= denominator;
+    const expected = Number(product / BigInt(denominator)) + Number(isRoundedUp);
+
+    expect(scaleInteger(value, numerator, denominator)).toBe(expected);
+  });
+
+  fc.assert(property, { seed: 1, numRuns: 2000 });
+});
