@@ -18,7 +18,7 @@ export function ButtonRow({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   equalCell: { flex: 1 },
   fittedCell: { flexGrow: 1 },
 });

@@ -86,7 +86,7 @@ export function RestoreReview({
       <RowGroup>
         <SwitchRow
           title="Replace my settings"
-          subtitle="Use the backup’s charge rates, theme and alerts"
+          subtitle="Charge rates, theme and alerts"
           isOn={shouldReplaceSettings}
           onChange={setShouldReplaceSettings}
         />

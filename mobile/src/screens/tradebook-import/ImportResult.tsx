@@ -71,7 +71,7 @@ export function ImportResult({
             ? `${formatCount(plan.trades.length, 'trade')} imported`
             : `${formatCount(plan.linkedTradeCount, 'trade')} linked`
         }
-        description="You can undo this until you leave this screen."
+        description="You can undo this until you leave."
       />
       <View style={styles.cards}>
         <PnlCard tradebook={tradebook} plan={plan} />
