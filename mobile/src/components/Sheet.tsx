@@ -1,9 +1,4 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastStore } from '../stores/storeHooks';
 import { DURATION_MS, RADIUS, SCREEN_PADDING, SPACING } from '../theme/metrics';
 import { createStylesHook } from '../theme/themeHooks';
+import { SheetBackdrop } from './SheetProvider';
 import { Text } from './Text';
 
 const ANIMATION_CONFIG = { duration: DURATION_MS.slow };
@@ -21,18 +17,6 @@ interface SheetProps extends PropsWithChildren {
   onClose: () => void;
   title: string;
   subtitle?: string;
-}
-
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      accessibilityLabel="Close sheet"
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.6}
-    />
-  );
 }
 
 function DragHandle(): ReactNode {
@@ -82,7 +66,7 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
       accessibilityRole="none"
       accessibilityLabel={null}
       animationConfigs={ANIMATION_CONFIG}
-      backdropComponent={Backdrop}
+      backdropComponent={SheetBackdrop}
       backgroundComponent={null}
       handleComponent={DragHandle}
       onDismiss={reportDismissal}

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DarkTheme,
   DefaultTheme,
@@ -8,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
+import { SheetProvider } from '../components/SheetProvider';
 import { COLORS, type Colors } from '../theme/colors';
 import { useActiveColorScheme } from '../theme/themeHooks';
 import { NotificationTapHandler } from './NotificationTapHandler';
@@ -32,10 +32,10 @@ export function AppNavigation(): ReactNode {
       onReady={() => setIsReady(true)}
       theme={NAVIGATION_THEMES[useActiveColorScheme()]}
     >
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <RootNavigator />
         {isReady && <NotificationTapHandler navigation={navigationRef} />}
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }
