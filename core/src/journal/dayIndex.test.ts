@@ -36,7 +36,11 @@ it('keeps the identity of an unchanged day', () => {
   const index = buildDayIndex([buildTrade()]);
   const savedTrades = [buildTrade({ id: 'later', sellDate: '2027-01-14' })];
 
-  const nextIndex = applyTradeChanges(index, { savedTrades, deletedTradeIds: [] });
+  const nextIndex = applyTradeChanges(
+    index,
+    { savedTrades, deletedTradeIds: [] },
+    new Map([['trade-1', buildTrade()]]),
+  );
 
   expect(nextIndex.days[0]).toBe(index.days[0]);
 });
@@ -57,11 +61,16 @@ it('equals a rebuilt index after any sequence of saves and deletes', () => {
 
     for (const { id, trade } of actions) {
       if (trade === null) {
+        index = applyTradeChanges(index, { savedTrades: [], deletedTradeIds: [id] }, tradesById);
         tradesById.delete(id);
-        index = applyTradeChanges(index, { savedTrades: [], deletedTradeIds: [id] });
       } else {
-        tradesById.set(id, { ...trade, id });
-        index = applyTradeChanges(index, { savedTrades: [{ ...trade, id }], deletedTradeIds: [] });
+        const savedTrade = { ...trade, id };
+        index = applyTradeChanges(
+          index,
+          { savedTrades: [savedTrade], deletedTradeIds: [] },
+          tradesById,
+        );
+        tradesById.set(id, savedTrade);
       }
     }
 
@@ -74,5 +83,5 @@ it('equals a rebuilt index after any sequence of saves and deletes', () => {
 it('returns the same index when no trade changes', () => {
   const index = buildDayIndex([buildTrade()]);
 
-  expect(applyTradeChanges(index, { savedTrades: [], deletedTradeIds: [] })).toBe(index);
+  expect(applyTradeChanges(index, { savedTrades: [], deletedTradeIds: [] }, new Map())).toBe(index);
 });

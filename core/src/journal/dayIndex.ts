@@ -54,21 +54,31 @@ function buildDay(date: IsoDate, trades: ClosedTrade[]): JournalDay {
   return { date, trades, grossPaise, chargesPaise, netPaise: grossPaise - chargesPaise, winCount };
 }
 
-/** Returns `index` with `changes` applied. A day that does not change keeps its object identity. */
+/**
+ * Returns `index` with the changes applied. `previousTradesById` holds the trades of `index`, so
+ * that only the affected days are read. Any other day keeps its object identity.
+ */
 export function applyTradeChanges(
   index: DayIndex,
   { savedTrades, deletedTradeIds }: TradeChanges,
+  previousTradesById: ReadonlyMap<string, Trade>,
 ): DayIndex {
   const changedIds = new Set([...deletedTradeIds, ...savedTrades.map((trade) => trade.id)]);
   if (changedIds.size === 0) return index;
   const isUnchanged = (trade: Trade): boolean => !changedIds.has(trade.id);
 
+  const previousSellDates = new Set(
+    Array.from(changedIds, (id) => previousTradesById.get(id)?.sellDate),
+  );
   const tradesByChangedDate = groupBy(savedTrades.filter(isClosedTrade), (trade) => trade.sellDate);
   const days: JournalDay[] = [];
   for (const day of index.days) {
-    const addedTrades = tradesByChangedDate.get(day.date) ?? [];
-    if (addedTrades.length === 0 && day.trades.every(isUnchanged)) days.push(day);
-    else tradesByChangedDate.set(day.date, [...addedTrades, ...day.trades.filter(isUnchanged)]);
+    if (tradesByChangedDate.has(day.date) || previousSellDates.has(day.date)) {
+      const addedTrades = tradesByChangedDate.get(day.date) ?? [];
+      tradesByChangedDate.set(day.date, [...addedTrades, ...day.trades.filter(isUnchanged)]);
+    } else {
+      days.push(day);
+    }
   }
   for (const [date, trades] of tradesByChangedDate) {
     if (trades.length > 0) days.push(buildDay(date, trades));
@@ -85,7 +95,11 @@ export function applyTradeChanges(
 }
 
 export function buildDayIndex(trades: readonly Trade[]): DayIndex {
-  return applyTradeChanges(EMPTY_DAY_INDEX, { savedTrades: trades, deletedTradeIds: [] });
+  return applyTradeChanges(
+    EMPTY_DAY_INDEX,
+    { savedTrades: trades, deletedTradeIds: [] },
+    new Map(),
+  );
 }
 
 /** Returns null if no trade was sold on `date`. */

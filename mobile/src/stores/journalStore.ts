@@ -68,7 +68,7 @@ export function createJournalStore(dependencies: StoreDependencies): StoreApi<Jo
         set({
           ...records,
           corruptCount: repository.countCorruptRecords(),
-          dayIndex: applyTradeChanges(get().dayIndex, batch),
+          dayIndex: applyTradeChanges(get().dayIndex, batch, get().tradesById),
         });
       });
     }
