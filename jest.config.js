@@ -41,6 +41,8 @@ function definePhoneProject(platform, timeZone) {
 // Los Angeles and Auckland lie on either side of India, so a device-local date fails in one of them.
 module.exports = {
   testTimeout: 60_000,
+  // Each React Native suite leaves its module graph on the worker's heap.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     defineNodeProject('core', 'Asia/Kolkata'),
     defineNodeProject('core', 'America/Los_Angeles'),
