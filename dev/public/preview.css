@@ -71,3 +71,13 @@ textarea {
     14px/20px Inter_600SemiBold,
     system-ui;
 }
+
+/* A desktop window shows the app at a phone's width. */
+@media (min-width: 500px) {
+  #root {
+    max-width: 430px;
+    margin-inline: auto;
+    overflow: hidden;
+    box-shadow: 0 0 0 1px rgb(133 145 163 / 30%);
+  }
+}
